@@ -1,0 +1,4 @@
+/** Changes only when an older app can no longer read the file. */
+export const CATALOG_FORMAT_VERSION = 1;
+
+export const COLOR_ID_PATTERN = /^[a-z0-9-]{1,64}$/;
