@@ -1,0 +1,16 @@
+import type { CatalogColor } from '@/types/catalog.types';
+
+/**
+ * The line under a paint's title, e.g. "Dunn-Edwards · DEC781". If the title already shows the
+ * code, the collection replaces it.
+ */
+export function formatColorSubtitle({
+  brand,
+  name,
+  code,
+  collection,
+}: Pick<CatalogColor, 'brand' | 'name' | 'code' | 'collection'>): string {
+  const isCodeInTitle = name === code || name === `${brand} ${code}`;
+  const detail = isCodeInTitle ? collection : code;
+  return detail ? `${brand} · ${detail}` : brand;
+}
