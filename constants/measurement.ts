@@ -1,0 +1,29 @@
+/** Thresholds and assumptions that several measurement steps share. See docs/measurement.md. */
+
+export const WARM_THRESHOLD_KELVIN = 3500;
+/** 15% of a 300 lux room. */
+export const DIM_THRESHOLD_LUX = 45;
+export const SHADOW_THRESHOLD_SPREAD = 0.25;
+/** Below this, a torch-off frame is mostly sensor noise. */
+export const MIN_AMBIENT_LUX = 2;
+
+/** The torch must add this share of the ambient luminance, or subtraction amplifies frame errors. */
+export const MIN_TORCH_GAIN = 0.3;
+
+/** Folded white office paper. */
+export const CARD_REFLECTANCE = 0.85;
+/** The reflectance that the light check assumes of an unknown surface. */
+export const ASSUMED_SURFACE_REFLECTANCE = 0.25;
+
+/** The white balance of the `daylight` and `torch` frames. */
+export const FIXED_WHITE_BALANCE_KELVIN = 5500;
+/** The reflected-light meter constant K of ISO 2720, in cd·s/m². */
+export const METER_CONSTANT = 12.5;
+/** The linear value that a metered exposure gives the scene's mean luminance. */
+export const MIDDLE_GRAY = 0.18;
+/** A floor for divisors and logarithms, in cd/m², far below what a phone can record. */
+export const MIN_RADIANCE = 1e-6;
+
+export const CELLS_PER_SIDE = 4;
+/** Deviating pixels up to this share of the reticle are a scuff or a glint; more are a pattern. */
+export const MAX_OUTLIER_SHARE = 0.15;

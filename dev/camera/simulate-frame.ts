@@ -1,0 +1,109 @@
+import { D65_WHITE } from '@/constants/color-spaces';
+import { FIXED_WHITE_BALANCE_KELVIN, METER_CONSTANT, MIDDLE_GRAY } from '@/constants/measurement';
+import { getLightWhite, renderScene } from '@/dev/camera/render-scene';
+import type { CameraFrame, Exposure, FrameSet, MeterSample } from '@/types/camera.types';
+import type { Xyz } from '@/types/color.types';
+import { adaptXyz } from '@/utils/color/adapt-xyz';
+import { calculateCct } from '@/utils/color/calculate-cct';
+import { convertKelvinToXyz } from '@/utils/color/convert-kelvin-to-xyz';
+import { convertXyzToLinearRgb, encodeSrgbChannel } from '@/utils/color/convert-srgb';
+import { clampValue } from '@/utils/math/clamp-value';
+import { createRandom } from '@/utils/math/create-random';
+import { averageVectors, interpolateVectors, scaleVector } from '@/utils/measurement/vector-math';
+
+export interface SimulatedScene {
+  /** `#RRGGBB`. */
+  readonly paintHex: string;
+  /** `bulb` is 2700 K. `shadow` is daylight with a shadow over the lower half of the reticle. */
+  readonly light: 'daylight' | 'bulb' | 'dim' | 'shadow';
+  readonly distanceCm: number;
+  /** How much of the reticle the white paper covers. `half` is the left half. */
+  readonly paper: 'none' | 'half' | 'full';
+  /** `patterned` has bold vertical stripes. */
+  readonly surface: 'smooth' | 'fabric' | 'plaster' | 'scuffed' | 'patterned';
+  /** Makes the frames of one capture disagree, so that flash asks to hold still. */
+  readonly isShaky: boolean;
+}
+
+export type FrameKind = keyof FrameSet;
+
+const DEFAULT_GRID_SIDE = 16;
+const F_NUMBER = 1.8;
+const MIN_ISO = 50;
+const MAX_ISO = 6400;
+const PREFERRED_EXPOSURE_TIME_S = 1 / 60;
+const MAX_EXPOSURE_TIME_S = 1 / 4;
+/** The share of the scene's mean color that auto white balance mistakes for the light's. */
+const GRAY_WORLD_WEIGHT = 0.15;
+const NOISE_AMPLITUDE = 0.004;
+const NOISE_SEEDS = { auto: 1, daylight: 2, torch: 3 };
+
+/**
+ * Photographs `scene` as a phone does: auto exposure brings every wall to middle gray, and auto
+ * white balance removes the light's color and some of the paint's. Equal inputs give equal frames.
+ *
+ * The torch falls off with the square of the distance, so flash gives:
+ *
+ * | Light    | A reading up to | `move-closer` up to | `too-far` |
+ * | -------- | --------------- | ------------------- | --------- |
+ * | daylight | 40 cm           | 100 cm              | beyond    |
+ * | shadow   | 45 cm           | 110 cm              | beyond    |
+ * | bulb     | 50 cm           | 130 cm              | beyond    |
+ * | dim      | 200 cm          | 500 cm              | beyond    |
+ *
+ * So 20, 70 and 160 cm show the three outcomes in every light but dim.
+ */
+export function simulateFrame(
+  scene: SimulatedScene,
+  kind: FrameKind,
+  side = DEFAULT_GRID_SIDE,
+): CameraFrame {
+  const radiances = renderScene(scene, kind, side);
+  const meanXyz = averageVectors(radiances);
+  const white =
+    kind === 'auto'
+      ? estimateWhite(scene, meanXyz)
+      : convertKelvinToXyz(FIXED_WHITE_BALANCE_KELVIN);
+  const exposure = selectExposure(meanXyz[1]);
+  const gain =
+    (MIDDLE_GRAY * exposure.exposureTimeS * exposure.iso) / (METER_CONSTANT * F_NUMBER ** 2);
+  const random = createRandom(NOISE_SEEDS[kind]);
+  const bytes = radiances.flatMap((xyz) =>
+    convertXyzToLinearRgb(adaptXyz(xyz, white, D65_WHITE)).map((channel) =>
+      encodeSrgbChannel(channel * gain + NOISE_AMPLITUDE * (random() - 0.5)),
+    ),
+  );
+  return { ...exposure, rgb: Uint8Array.from(bytes), toneCurve: 'srgb' };
+}
+
+/** All three frames of one capture. */
+export function simulateFrameSet(
+  scene: SimulatedScene,
+  side = DEFAULT_GRID_SIDE,
+): Required<FrameSet> {
+  return {
+    auto: simulateFrame(scene, 'auto', side),
+    daylight: simulateFrame(scene, 'daylight', side),
+    torch: simulateFrame(scene, 'torch', side),
+  };
+}
+
+export function simulateMeterSample(scene: SimulatedScene): MeterSample {
+  const meanXyz = averageVectors(renderScene(scene, 'auto', DEFAULT_GRID_SIDE));
+  return {
+    frame: simulateFrame(scene, 'auto'),
+    whiteBalanceKelvin: calculateCct(estimateWhite(scene, meanXyz)).kelvin,
+  };
+}
+
+function estimateWhite(scene: SimulatedScene, meanXyz: Xyz): Xyz {
+  const lightWhite = getLightWhite(scene);
+  if (meanXyz[1] <= 0) return lightWhite;
+  return interpolateVectors(lightWhite, scaleVector(meanXyz, 1 / meanXyz[1]), GRAY_WORLD_WEIGHT);
+}
+
+function selectExposure(meanLuminance: number): Exposure {
+  const isoSeconds = (METER_CONSTANT * F_NUMBER ** 2) / Math.max(0, meanLuminance);
+  const iso = Math.round(clampValue(isoSeconds / PREFERRED_EXPOSURE_TIME_S, MIN_ISO, MAX_ISO));
+  return { iso, exposureTimeS: Math.min(isoSeconds / iso, MAX_EXPOSURE_TIME_S), fNumber: F_NUMBER };
+}

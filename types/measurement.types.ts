@@ -1,0 +1,108 @@
+import type { Lab, LinearRgb, Xyz } from '@/types/color.types';
+
+export type LightState = 'good' | 'warm' | 'dim' | 'shadow';
+
+/** The white card at one spot under one light. Keep it in memory only. */
+export interface AmbientCalibration {
+  /** The card's radiance with the torch off, in cd/m². */
+  readonly ambientXyz: Xyz;
+  /** The luminance of the card's brightest cells over its mean luminance. */
+  readonly peakRatio: number;
+  /** As `LightCheck.spread`, on the card. */
+  readonly spread: number;
+  /** Null when the card had no torch frame. */
+  readonly torch: TorchSignal | null;
+}
+
+/** The CIE 1931 chromaticity of this phone's torch as its camera records it. JSON-serialisable. */
+export interface TorchCalibration {
+  readonly x: number;
+  readonly y: number;
+}
+
+export interface Calibrations {
+  readonly ambientCalibration: AmbientCalibration | null;
+  readonly torchCalibration: TorchCalibration | null;
+}
+
+/** `uneven`: the card is partly outside the reticle, or in a shadow that the torch cannot fill. */
+export type CardRejectionReason = 'clipped' | 'uneven' | 'colored';
+
+export type CalibrationResult =
+  | {
+      readonly status: 'calibrated';
+      readonly ambientCalibration: AmbientCalibration;
+      /** Null without a usable torch signal; keep the stored value then. */
+      readonly torchCalibration: TorchCalibration | null;
+    }
+  | { readonly status: 'rejected'; readonly reason: CardRejectionReason };
+
+export interface LightMetrics {
+  readonly cctKelvin: number;
+  readonly illuminanceLux: number;
+  /** (max − min) / mean of the luminance of 4×4 cells. 0 on a pattern, which hides the light's own. */
+  readonly spread: number;
+}
+
+export interface LightCheck extends LightMetrics {
+  /** When several apply, dim precedes shadow and shadow precedes warm. */
+  readonly lightState: LightState;
+  /** True in warm or dim light without a shadow, unless it is too dark to record a color. */
+  readonly allowsAmbientEstimate: boolean;
+}
+
+export interface ColorMeasurement {
+  readonly status: 'measured';
+  readonly lab: Lab;
+  /** False when no card was the reference, which makes the result a rough match. */
+  readonly isCalibrated: boolean;
+}
+
+export type TorchOffResult =
+  ColorMeasurement | { readonly status: 'refused'; readonly reason: 'pattern' };
+
+export type FlashRefusalReason =
+  /** The torch frame is no brighter than the ambient frame. Retry. */
+  | 'no-torch-signal'
+  /** The torch adds under 5%. Discard the ambient calibration, since the user will move. */
+  | 'too-far'
+  /** The torch adds 5–30%. Discard the ambient calibration, since the user will move. */
+  | 'move-closer'
+  /** The card and the surface were at different distances. Discard the ambient calibration. */
+  | 'distance-changed'
+  /** The frames of this capture disagree. Retry. */
+  | 'hold-still'
+  | 'pattern';
+
+export type FlashResult =
+  ColorMeasurement | { readonly status: 'refused'; readonly reason: FlashRefusalReason };
+
+export interface MeterState {
+  /** The state to display. */
+  readonly lightState: LightState;
+  /** True when the previous sample disagreed with `lightState`. */
+  readonly isChangePending: boolean;
+}
+
+/** A square grid of linear sRGB radiances in cd/m², row-major. */
+export type RadianceGrid = readonly LinearRgb[];
+
+/** The reticle with the torch off. */
+export interface AmbientSignal {
+  /** Mean radiance in cd/m², with the chromaticity of the `daylight` frame. */
+  readonly xyz: Xyz;
+  /** `xyz` with the chromaticity of the `auto` frame. */
+  readonly autoXyz: Xyz;
+  /** The luminance of the brightest cells over the mean luminance. */
+  readonly peakRatio: number;
+  readonly spread: number;
+  readonly isPatterned: boolean;
+}
+
+/** The light that the torch adds to the reticle. */
+export interface TorchSignal {
+  /** Mean radiance in cd/m². */
+  readonly xyz: Xyz;
+  /** The added luminance over the ambient luminance. */
+  readonly gain: number;
+}
