@@ -12,6 +12,8 @@ export const MIN_TORCH_GAIN = 0.3;
 
 /** Folded white office paper. */
 export const CARD_REFLECTANCE = 0.85;
+/** The whitest paint reflects 1.1 times as much as the card; the rest allows for exposure error. */
+export const MAX_SURFACE_TO_CARD_RATIO = 1.3;
 /** The reflectance that the light check assumes of an unknown surface. */
 export const ASSUMED_SURFACE_REFLECTANCE = 0.25;
 

@@ -4,12 +4,7 @@ export type LightState = 'good' | 'warm' | 'dim' | 'shadow';
 
 /** The white card at one spot under one light. Keep it in memory only. */
 export interface AmbientCalibration {
-  /** The card's radiance with the torch off, in cd/m². */
-  readonly ambientXyz: Xyz;
-  /** The luminance of the card's brightest cells over its mean luminance. */
-  readonly peakRatio: number;
-  /** As `LightCheck.spread`, on the card. */
-  readonly spread: number;
+  readonly ambient: AmbientSignal;
   /** Null when the card had no torch frame. */
   readonly torch: TorchSignal | null;
 }
@@ -97,6 +92,12 @@ export interface AmbientSignal {
   readonly peakRatio: number;
   readonly spread: number;
   readonly isPatterned: boolean;
+  /** True when the `daylight` frame has a channel at 0 or 255, so `xyz` understates the chroma. */
+  readonly isOutOfGamut: boolean;
+  /** True when the frames are nearly black, so that nothing can be concluded from them. */
+  readonly isUnderexposed: boolean;
+  /** True when the `auto` and `daylight` frames show different scenes. */
+  readonly hasMotion: boolean;
 }
 
 /** The light that the torch adds to the reticle. */
@@ -105,4 +106,12 @@ export interface TorchSignal {
   readonly xyz: Xyz;
   /** The added luminance over the ambient luminance. */
   readonly gain: number;
+  /** True when the torch reveals a pattern that a shadow or darkness hid. */
+  readonly isPatterned: boolean;
+}
+
+/** The card or the surface in a capture with a torch frame. */
+export interface FlashSignals {
+  readonly ambient: AmbientSignal;
+  readonly torch: TorchSignal;
 }

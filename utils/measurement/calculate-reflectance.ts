@@ -1,31 +1,33 @@
 import { D65_WHITE } from '@/constants/color-spaces';
 import { CARD_REFLECTANCE } from '@/constants/measurement';
 import type { Xyz } from '@/types/color.types';
-import type { AmbientCalibration, AmbientSignal } from '@/types/measurement.types';
 import { adaptXyz } from '@/utils/color/adapt-xyz';
-import { classifyLight } from '@/utils/measurement/classify-light';
-import { estimateLight } from '@/utils/measurement/estimate-light';
-import { interpolateVectors, scaleVector } from '@/utils/measurement/vector-math';
+import { scaleVector } from '@/utils/measurement/vector-math';
 
 const CARD_XYZ = scaleVector(D65_WHITE, CARD_REFLECTANCE);
+/** The whitest wall paints have an LRV of about 94. */
+const MAX_REFLECTANCE = 0.94;
+const TYPICAL_REFLECTANCE = 0.5;
+/** In log space. The illuminance is a guess, so an extreme value is partly the light's doing. */
+const TYPICAL_REFLECTANCE_WEIGHT = 0.2;
 
+/** The surface's color under D65, from its radiance and the card's under the same light. */
 export function calculateReflectance(surfaceXyz: Xyz, cardXyz: Xyz): Xyz {
-  return adaptXyz(surfaceXyz, cardXyz, CARD_XYZ);
+  return limitReflectance(adaptXyz(surfaceXyz, cardXyz, CARD_XYZ));
 }
 
-export function estimateReflectance(xyz: Xyz, assumedLux: number): Xyz {
-  const reflectance = 0.5 ** 0.2 * ((Math.PI * xyz[1]) / assumedLux) ** 0.8;
-  return scaleVector(xyz, Math.min(0.9, reflectance) / xyz[1]);
+/** A guess at the surface's color under D65, from a white-balanced radiance and no card. */
+export function estimateReflectance(surfaceXyz: Xyz, assumedLux: number): Xyz {
+  const xyz = scaleVector(surfaceXyz, Math.PI / assumedLux);
+  if (xyz[1] <= 0) return [0, 0, 0];
+  return limitReflectance(
+    scaleVector(xyz, (TYPICAL_REFLECTANCE / xyz[1]) ** TYPICAL_REFLECTANCE_WEIGHT),
+  );
 }
 
-export function calculateAmbientReflectance(
-  surface: AmbientSignal,
-  card: AmbientCalibration | null,
-): Xyz {
-  if (card) return calculateReflectance(surface.xyz, card.ambientXyz);
-  const lightState = classifyLight(estimateLight(surface, null));
-  return estimateReflectance(
-    interpolateVectors(surface.autoXyz, surface.xyz, lightState === 'good' ? 0.3 : 0),
-    lightState === 'dim' ? 15 : 250,
+function limitReflectance([X, Y, Z]: Xyz): Xyz {
+  return scaleVector(
+    [Math.max(0, X), Math.max(0, Y), Math.max(0, Z)],
+    MAX_REFLECTANCE / Math.max(MAX_REFLECTANCE, Y),
   );
 }

@@ -1,42 +1,32 @@
 import { MIN_TORCH_GAIN, SHADOW_THRESHOLD_SPREAD } from '@/constants/measurement';
-import type { CameraFrame, FrameSet } from '@/types/camera.types';
+import type { FrameSet } from '@/types/camera.types';
 import type { CalibrationResult } from '@/types/measurement.types';
-import { calculateCct } from '@/utils/color/calculate-cct';
 import { convertXyzToChromaticity } from '@/utils/color/convert-chromaticity';
-import { removeFixedWhiteBalance } from '@/utils/measurement/estimate-light';
-import { hasTorchPattern } from '@/utils/measurement/has-torch-pattern';
+import { isFrameClipped } from '@/utils/measurement/check-frame-levels';
+import { isCardColored, isTorchWhite } from '@/utils/measurement/is-card-colored';
 import { readAmbientSignal } from '@/utils/measurement/read-ambient-signal';
 import { readTorchSignal } from '@/utils/measurement/read-torch-signal';
 
 /** Reads the white card. It succeeds in warm or dim light, and without a torch frame. */
 export function calibrateCard(frames: FrameSet): CalibrationResult {
-  if ([frames.auto, frames.daylight].some(isClipped))
+  if (
+    [frames.auto, frames.daylight, frames.torch].some((frame) => frame && isFrameClipped(frame))
+  ) {
     return { status: 'rejected', reason: 'clipped' };
+  }
 
   const ambient = readAmbientSignal(frames);
-  const torch = frames.torch ? readTorchSignal(frames.torch, frames.daylight) : null;
-  const usableTorch = torch && torch.gain >= MIN_TORCH_GAIN ? torch : null;
-  const isUneven =
-    ambient.spread > SHADOW_THRESHOLD_SPREAD &&
-    (!usableTorch || hasTorchPattern(usableTorch.cells));
-  if (ambient.isPatterned || isUneven) return { status: 'rejected', reason: 'uneven' };
-  const { kelvin, duv } = calculateCct(removeFixedWhiteBalance((usableTorch ?? ambient).xyz));
-  if (Math.abs(duv) > 0.025 || (usableTorch && (kelvin < 3300 || kelvin > 10000))) {
-    return { status: 'rejected', reason: 'colored' };
-  }
+  const torch = readTorchSignal(frames, ambient);
+  const isTorchUsable = torch !== null && torch.gain >= MIN_TORCH_GAIN;
+  // Only the torch can show that a spread is a shadow and not the card's edge.
+  const hasEdge = isTorchUsable ? torch.isPatterned : ambient.spread > SHADOW_THRESHOLD_SPREAD;
+  if (ambient.isPatterned || hasEdge) return { status: 'rejected', reason: 'uneven' };
+  if (isCardColored(ambient, torch)) return { status: 'rejected', reason: 'colored' };
 
   return {
     status: 'calibrated',
-    ambientCalibration: {
-      ambientXyz: ambient.xyz,
-      peakRatio: ambient.peakRatio,
-      spread: ambient.spread,
-      torch: torch && { xyz: torch.xyz, gain: torch.gain },
-    },
-    torchCalibration: usableTorch && convertXyzToChromaticity(usableTorch.xyz),
+    ambientCalibration: { ambient, torch },
+    torchCalibration:
+      isTorchUsable && isTorchWhite(torch) ? convertXyzToChromaticity(torch.xyz) : null,
   };
-}
-
-function isClipped({ rgb }: CameraFrame): boolean {
-  return rgb.filter((byte) => byte === 255).length > rgb.length / 6;
 }

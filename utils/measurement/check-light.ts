@@ -13,7 +13,7 @@ export function checkLight(
   frames: FrameSet,
   ambientCalibration: AmbientCalibration | null,
 ): LightCheck {
-  const metrics = estimateLight(readAmbientSignal(frames), ambientCalibration);
+  const metrics = estimateLight(readAmbientSignal(frames), ambientCalibration?.ambient ?? null);
   const lightState = classifyLight(metrics);
   const allowsAmbientEstimate =
     lightState !== 'good' &&

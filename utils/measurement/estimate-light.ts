@@ -5,17 +5,14 @@ import {
   FIXED_WHITE_BALANCE_KELVIN,
 } from '@/constants/measurement';
 import type { Xyz } from '@/types/color.types';
-import type { AmbientCalibration, AmbientSignal, LightMetrics } from '@/types/measurement.types';
+import type { AmbientSignal, LightMetrics } from '@/types/measurement.types';
 import { adaptXyz } from '@/utils/color/adapt-xyz';
 import { calculateCct } from '@/utils/color/calculate-cct';
 import { convertKelvinToXyz } from '@/utils/color/convert-kelvin-to-xyz';
 
 const FIXED_WHITE = convertKelvinToXyz(FIXED_WHITE_BALANCE_KELVIN);
 
-export function estimateLight(
-  surface: AmbientSignal,
-  card: AmbientCalibration | null,
-): LightMetrics {
+export function estimateLight(surface: AmbientSignal, card: AmbientSignal | null): LightMetrics {
   if (card) return estimateLightFromCard(card, surface.spread);
   return {
     // The surface color cancels in daylight ÷ auto, which leaves the camera's estimate of the light.
@@ -25,13 +22,10 @@ export function estimateLight(
   };
 }
 
-export function estimateLightFromCard(
-  card: AmbientCalibration,
-  surfaceSpread: number,
-): LightMetrics {
+export function estimateLightFromCard(card: AmbientSignal, surfaceSpread: number): LightMetrics {
   return {
-    cctKelvin: calculateCct(removeFixedWhiteBalance(card.ambientXyz)).kelvin,
-    illuminanceLux: calculateIlluminanceLux(card.ambientXyz[1], CARD_REFLECTANCE),
+    cctKelvin: calculateCct(removeFixedWhiteBalance(card.xyz)).kelvin,
+    illuminanceLux: calculateIlluminanceLux(card.xyz[1], CARD_REFLECTANCE),
     // A shadow on the reference distorts the reading as much as one on the surface.
     spread: Math.max(surfaceSpread, card.spread),
   };

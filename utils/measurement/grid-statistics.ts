@@ -1,8 +1,9 @@
 import { LINEAR_RGB_TO_XYZ } from '@/constants/color-spaces';
-import { CELLS_PER_SIDE, MIN_RADIANCE } from '@/constants/measurement';
+import { CELLS_PER_SIDE, MAX_OUTLIER_SHARE, MIN_RADIANCE } from '@/constants/measurement';
 import type { LinearRgb, Xyz } from '@/types/color.types';
 import type { RadianceGrid } from '@/types/measurement.types';
 import { convertLinearRgbToXyz } from '@/utils/color/convert-srgb';
+import { calculatePercentile } from '@/utils/math/calculate-percentile';
 import { averageVectors } from '@/utils/measurement/vector-math';
 
 const [RED_WEIGHT, GREEN_WEIGHT, BLUE_WEIGHT] = LINEAR_RGB_TO_XYZ[1];
@@ -38,4 +39,12 @@ export function calculateMean(values: readonly number[]): number {
 /** (max − min) / mean of positive `values`. */
 export function calculateSpread(values: readonly number[]): number {
   return (Math.max(...values) - Math.min(...values)) / calculateMean(values);
+}
+
+/** The bounds of `values` without the share at each end that a scuff or a glint may cover. */
+export function calculateInlierRange(values: readonly number[]): readonly [number, number] {
+  return [
+    calculatePercentile(values, MAX_OUTLIER_SHARE),
+    calculatePercentile(values, 1 - MAX_OUTLIER_SHARE),
+  ];
 }

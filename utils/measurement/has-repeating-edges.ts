@@ -1,6 +1,5 @@
 import type { RadianceGrid } from '@/types/measurement.types';
-import { calculateInlierRange } from '@/utils/measurement/calculate-hue-contrast';
-import { calculateLuminance } from '@/utils/measurement/grid-statistics';
+import { calculateInlierRange, calculateLuminance } from '@/utils/measurement/grid-statistics';
 
 /** The luminance ratio that separates a print from the shading of a weave or of plaster. */
 const MIN_PATTERN_CONTRAST = 1.8;

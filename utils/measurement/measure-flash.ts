@@ -1,41 +1,55 @@
-import { D65_WHITE } from '@/constants/color-spaces';
 import { MIN_TORCH_GAIN } from '@/constants/measurement';
 import type { FrameSet } from '@/types/camera.types';
-import type { Calibrations, FlashResult } from '@/types/measurement.types';
-import { adaptXyz } from '@/utils/color/adapt-xyz';
-import { convertChromaticityToXyz } from '@/utils/color/convert-chromaticity';
-import { convertXyzToLab } from '@/utils/color/convert-lab';
-import {
-  calculateReflectance,
-  estimateReflectance,
-} from '@/utils/measurement/calculate-reflectance';
-import { hasTorchPattern } from '@/utils/measurement/has-torch-pattern';
+import type {
+  Calibrations,
+  FlashRefusalReason,
+  FlashResult,
+  FlashSignals,
+} from '@/types/measurement.types';
+import { calculateFlashLab, estimateFlashLab } from '@/utils/measurement/calculate-flash-lab';
+import { hasDistanceChanged } from '@/utils/measurement/has-distance-changed';
 import { readAmbientSignal } from '@/utils/measurement/read-ambient-signal';
 import { readTorchSignal } from '@/utils/measurement/read-torch-signal';
 
-/** Measures the surface by the torch's light alone. `frames` must include the torch frame. */
+/** A smaller gain is within the rounding of 8-bit pixels. */
+const MIN_DETECTABLE_GAIN = 0.001;
+const TOO_FAR_GAIN = 0.05;
+
+/**
+ * Measures the surface under the torch. `frames` must include the torch frame. A calibration made
+ * without a torch frame counts as no card.
+ */
 export function measureFlash(
   frames: FrameSet,
   { ambientCalibration, torchCalibration }: Calibrations,
 ): FlashResult {
-  const torch = frames.torch && readTorchSignal(frames.torch, frames.daylight);
-  if (!torch || torch.gain < 0.001) return { status: 'refused', reason: 'no-torch-signal' };
-  if (torch.gain < 0.05) return { status: 'refused', reason: 'too-far' };
-  if (torch.gain < MIN_TORCH_GAIN) return { status: 'refused', reason: 'move-closer' };
-  if (readAmbientSignal(frames).isPatterned || hasTorchPattern(torch.cells))
-    return { status: 'refused', reason: 'pattern' };
-  const cardTorch = ambientCalibration?.torch;
-  if (cardTorch && Math.abs(Math.log2(torch.gain / cardTorch.gain)) > 1)
-    return { status: 'refused', reason: 'distance-changed' };
-  const torchWhite = torchCalibration ? convertChromaticityToXyz(torchCalibration) : D65_WHITE;
-  const { L, a, b } = convertXyzToLab(
-    cardTorch
-      ? calculateReflectance(torch.xyz, cardTorch.xyz)
-      : estimateReflectance(adaptXyz(torch.xyz, torchWhite, D65_WHITE), 325),
-  );
-  return {
-    status: 'measured',
-    lab: { L: L - 0.05 * b, a: a + 0.1 * (a + b), b: b + 0.08 * a - 0.24 * b },
-    isCalibrated: Boolean(cardTorch),
-  };
+  const ambient = readAmbientSignal(frames);
+  const torch = readTorchSignal(frames, ambient);
+  if (!torch) return { status: 'refused', reason: 'no-torch-signal' };
+
+  const surface = { ambient, torch };
+  const card = ambientCalibration?.torch
+    ? { ambient: ambientCalibration.ambient, torch: ambientCalibration.torch }
+    : null;
+  const reason = findRefusalReason(surface, card);
+  if (reason) return { status: 'refused', reason };
+
+  const lab = card ? calculateFlashLab(surface, card) : estimateFlashLab(surface, torchCalibration);
+  return { status: 'measured', lab, isCalibrated: card !== null };
+}
+
+function findRefusalReason(
+  surface: FlashSignals,
+  card: FlashSignals | null,
+): FlashRefusalReason | null {
+  const { ambient, torch } = surface;
+  if (ambient.isPatterned) return 'pattern';
+  if (ambient.hasMotion) return 'hold-still';
+  if (torch.gain < MIN_DETECTABLE_GAIN) return 'no-torch-signal';
+  if (torch.gain < TOO_FAR_GAIN) return 'too-far';
+  if (torch.gain < MIN_TORCH_GAIN) return 'move-closer';
+  if (torch.isPatterned) return 'pattern';
+  if (!card) return null;
+  if (hasDistanceChanged(surface, card)) return 'distance-changed';
+  return card.torch.gain < MIN_TORCH_GAIN ? 'move-closer' : null;
 }

@@ -1,7 +1,6 @@
 import type { FrameSet } from '@/types/camera.types';
 import type { AmbientCalibration, TorchOffResult } from '@/types/measurement.types';
-import { convertXyzToLab } from '@/utils/color/convert-lab';
-import { calculateAmbientReflectance } from '@/utils/measurement/calculate-reflectance';
+import { calculateAmbientLab } from '@/utils/measurement/calculate-ambient-lab';
 import { readAmbientSignal } from '@/utils/measurement/read-ambient-signal';
 
 /**
@@ -16,7 +15,7 @@ export function measureTorchOff(
   if (surface.isPatterned) return { status: 'refused', reason: 'pattern' };
   return {
     status: 'measured',
-    lab: convertXyzToLab(calculateAmbientReflectance(surface, ambientCalibration)),
+    lab: calculateAmbientLab(surface, ambientCalibration?.ambient ?? null),
     isCalibrated: ambientCalibration !== null,
   };
 }

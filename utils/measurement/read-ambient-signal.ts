@@ -1,20 +1,55 @@
+import { SHADOW_THRESHOLD_SPREAD } from '@/constants/measurement';
 import type { FrameSet } from '@/types/camera.types';
 import type { AmbientSignal } from '@/types/measurement.types';
-import { analyzeUniformity } from '@/utils/measurement/analyze-uniformity';
+import { isFrameOutOfGamut, isFrameUnderexposed } from '@/utils/measurement/check-frame-levels';
 import { convertFrameToRadiance } from '@/utils/measurement/convert-frame-to-radiance';
-import { calculateMeanXyz } from '@/utils/measurement/grid-statistics';
+import { estimateMaxSensorNoise, estimateTemporalNoise } from '@/utils/measurement/estimate-noise';
+import {
+  averageCells,
+  calculateInlierRange,
+  calculateLuminance,
+  calculateMean,
+  calculateMeanXyz,
+  calculateSpread,
+} from '@/utils/measurement/grid-statistics';
+import { hasHuePattern } from '@/utils/measurement/has-hue-pattern';
+import { hasMotion } from '@/utils/measurement/has-motion';
+import { hasRepeatingEdges } from '@/utils/measurement/has-repeating-edges';
 import { replaceOutliers } from '@/utils/measurement/replace-outliers';
-import { scaleVector } from '@/utils/measurement/vector-math';
+import { addVectors, scaleVector } from '@/utils/measurement/vector-math';
 
-export function readAmbientSignal(frames: FrameSet): AmbientSignal {
-  const autoGrid = replaceOutliers(convertFrameToRadiance(frames.auto));
-  const autoXyz = calculateMeanXyz(autoGrid);
-  const daylightXyz = calculateMeanXyz(replaceOutliers(convertFrameToRadiance(frames.daylight)));
+/** Summarises the `auto` and `daylight` frames. */
+export function readAmbientSignal({ auto, daylight }: FrameSet): AmbientSignal {
+  const autoGrid = replaceOutliers(convertFrameToRadiance(auto));
+  const daylightGrid = replaceOutliers(convertFrameToRadiance(daylight));
+  const autoCells = averageCells(autoGrid);
+  const daylightCells = averageCells(daylightGrid);
+  const autoXyz = calculateMeanXyz(autoCells);
+  const daylightXyz = calculateMeanXyz(daylightCells);
   // Each frame has its own exposure error, which the geometric mean reduces.
   const luminance = Math.sqrt(autoXyz[1] * daylightXyz[1]);
+
+  const cellLuminances = autoCells.map((cell, index) =>
+    calculateLuminance(addVectors(cell, daylightCells[index])),
+  );
+  const spread = calculateSpread(cellLuminances);
+  const noise = estimateTemporalNoise(autoGrid, daylightGrid);
+  const cellNoise = noise * Math.sqrt(autoCells.length / autoGrid.length);
+  const isUnderexposed = isFrameUnderexposed(auto);
+  // Other sources light a shadow, so it can differ in hue. Only the torch tells it from a pattern.
+  const hasSeveralHues =
+    spread <= SHADOW_THRESHOLD_SPREAD &&
+    hasHuePattern(autoGrid, Math.min(noise, estimateMaxSensorNoise(auto)));
+  const isPatterned = !isUnderexposed && (hasSeveralHues || hasRepeatingEdges(autoGrid));
+
   return {
     xyz: scaleVector(daylightXyz, luminance / daylightXyz[1]),
     autoXyz: scaleVector(autoXyz, luminance / autoXyz[1]),
-    ...analyzeUniformity(autoGrid),
+    peakRatio: calculateInlierRange(cellLuminances)[1] / calculateMean(cellLuminances),
+    spread: isPatterned || isUnderexposed ? 0 : spread,
+    isPatterned,
+    isOutOfGamut: isFrameOutOfGamut(daylight),
+    isUnderexposed,
+    hasMotion: !isUnderexposed && hasMotion(autoCells, daylightCells, cellNoise),
   };
 }

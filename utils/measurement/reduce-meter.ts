@@ -6,11 +6,16 @@ import type {
   LightState,
   MeterState,
 } from '@/types/measurement.types';
-import { analyzeUniformity } from '@/utils/measurement/analyze-uniformity';
 import { classifyLight } from '@/utils/measurement/classify-light';
 import { convertFrameToRadiance } from '@/utils/measurement/convert-frame-to-radiance';
 import { calculateIlluminanceLux, estimateLightFromCard } from '@/utils/measurement/estimate-light';
-import { calculateMeanXyz } from '@/utils/measurement/grid-statistics';
+import {
+  averageCells,
+  calculateLuminance,
+  calculateMean,
+  calculateSpread,
+} from '@/utils/measurement/grid-statistics';
+import { hasRepeatingEdges } from '@/utils/measurement/has-repeating-edges';
 import { replaceOutliers } from '@/utils/measurement/replace-outliers';
 
 /** The factors by which a metric must pass its threshold to change the displayed state. */
@@ -40,12 +45,16 @@ export function reduceMeter(
 
 function estimateSampleLight(sample: MeterSample, card: AmbientCalibration | null): LightMetrics {
   const grid = replaceOutliers(convertFrameToRadiance(sample.frame));
-  const { spread } = analyzeUniformity(grid);
-  if (card) return estimateLightFromCard(card, spread);
+  const cellLuminances = averageCells(grid).map(calculateLuminance);
+  const spread = hasRepeatingEdges(grid) ? 0 : calculateSpread(cellLuminances);
+  if (card) return estimateLightFromCard(card.ambient, spread);
   return {
     // Without the camera's estimate, only a capture can detect warm light.
     cctKelvin: sample.whiteBalanceKelvin ?? FIXED_WHITE_BALANCE_KELVIN,
-    illuminanceLux: calculateIlluminanceLux(calculateMeanXyz(grid)[1], ASSUMED_SURFACE_REFLECTANCE),
+    illuminanceLux: calculateIlluminanceLux(
+      calculateMean(cellLuminances),
+      ASSUMED_SURFACE_REFLECTANCE,
+    ),
     spread,
   };
 }

@@ -1,0 +1,31 @@
+import type { CameraFrame } from '@/types/camera.types';
+import type { RadianceGrid } from '@/types/measurement.types';
+import { calculateLuminance, calculateMean } from '@/utils/measurement/grid-statistics';
+
+const MAX_NOISE_AT_ISO_100 = 0.02;
+
+/** An upper bound on a pixel's relative luminance noise. Shot noise grows with the root of the ISO. */
+export function estimateMaxSensorNoise({ iso }: CameraFrame): number {
+  return MAX_NOISE_AT_ISO_100 * Math.sqrt(iso / 100);
+}
+
+/**
+ * The relative standard deviation of a pixel's luminance between two frames of one scene. It holds
+ * sensor noise and any texture that hand movement shifted, but no smooth change in shading.
+ */
+export function estimateTemporalNoise(firstGrid: RadianceGrid, secondGrid: RadianceGrid): number {
+  const logRatios = calculateLogRatios(firstGrid, secondGrid);
+  const side = Math.sqrt(logRatios.length);
+  const squaredDifferences = logRatios
+    .slice(side)
+    .map((logRatio, index) => (logRatio - logRatios[index]) ** 2);
+  // A difference between vertical neighbors sums the variances of two pixels in two frames.
+  return Math.sqrt(calculateMean(squaredDifferences) / 4);
+}
+
+/** The natural logarithm of the luminance ratio at each position of two grids. */
+export function calculateLogRatios(firstGrid: RadianceGrid, secondGrid: RadianceGrid): number[] {
+  return firstGrid.map((pixel, index) =>
+    Math.log(calculateLuminance(pixel) / calculateLuminance(secondGrid[index])),
+  );
+}
