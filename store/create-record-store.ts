@@ -1,0 +1,75 @@
+import type { ZodType } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import { createPersistence, type Hydratable } from '@/store/create-persistence';
+import type { Table } from '@/store/open-table';
+
+export interface StoredRecord {
+  readonly id: string;
+  /** From `Date.prototype.toISOString`. */
+  readonly createdAt: string;
+}
+
+/** A write changes memory only after storage has accepted it, and rejects otherwise. */
+export interface RecordStore<Item extends StoredRecord> extends Hydratable {
+  subscribe(listener: () => void): () => void;
+  getRecord(id: string): Item | null;
+  /** Newest first. The array keeps its identity until the next write. */
+  listRecords(): readonly Item[];
+  saveRecord(record: Item): Promise<void>;
+  saveRecords(records: readonly Item[]): Promise<void>;
+  /** Does nothing if the record no longer exists. */
+  updateRecord(id: string, update: (record: Item) => Item): Promise<void>;
+  deleteRecords(ids: readonly string[]): Promise<void>;
+}
+
+export function createRecordStore<Item extends StoredRecord>(
+  name: string,
+  schema: ZodType<Item>,
+): RecordStore<Item> {
+  // The map changes in place and the list is sorted on demand, so one save costs the same at any size.
+  const recordsById = new Map<string, Item>();
+  let sortedRecords: readonly Item[] | null = null;
+  const revisionStore = createStore(() => 0);
+
+  const publishChange = (): void => {
+    sortedRecords = null;
+    revisionStore.setState((revision) => revision + 1);
+  };
+
+  const { hydrate, runWrite } = createPersistence(name, schema, (records) => {
+    recordsById.clear();
+    for (const record of records.sort(compareByCreation)) recordsById.set(record.id, record);
+    publishChange();
+  });
+
+  const writeRecords = async (table: Table<Item>, records: readonly Item[]): Promise<void> => {
+    await table.writeRows(records.map((record) => [record.id, record]));
+    for (const record of records) recordsById.set(record.id, record);
+    publishChange();
+  };
+
+  return {
+    hydrate,
+    subscribe: revisionStore.subscribe,
+    getRecord: (id) => recordsById.get(id) ?? null,
+    listRecords: () =>
+      (sortedRecords ??= [...recordsById.values()].sort(compareByCreation).reverse()),
+    saveRecord: (record) => runWrite((table) => writeRecords(table, [record])),
+    saveRecords: (records) => runWrite((table) => writeRecords(table, records)),
+    updateRecord: (id, update) =>
+      runWrite(async (table) => {
+        const record = recordsById.get(id);
+        if (record) await writeRecords(table, [update(record)]);
+      }),
+    deleteRecords: (ids) =>
+      runWrite(async (table) => {
+        await table.deleteRows(ids);
+        for (const id of ids) recordsById.delete(id);
+        publishChange();
+      }),
+  };
+}
+
+function compareByCreation(first: StoredRecord, second: StoredRecord): number {
+  return Number(first.createdAt > second.createdAt) - Number(first.createdAt < second.createdAt);
+}
