@@ -1,0 +1,55 @@
+import { SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import { transformImage } from '@/services/transform-image';
+import type { Photo, Photos, PickPhotoResult } from '@/types/image.types';
+import { decodePng } from '@/utils/image/decode-png';
+import { limitSize } from '@/utils/image/limit-size';
+
+const MAX_PHOTO_SIDE_PX = 1600;
+
+export function createPhotos(deleteTemporaryFile: (uri: string) => void): Photos {
+  /** Converts natively, so that HEIC and 48-megapixel pictures never reach JavaScript. */
+  const convertPickedFile = async (pickedUri: string): Promise<Photo> => {
+    const { uri, width, height } = await transformImage(
+      pickedUri,
+      (context, size) => context.resize(limitSize(size, MAX_PHOTO_SIDE_PX)),
+      { format: SaveFormat.PNG },
+    ).finally(() => deleteTemporaryFile(pickedUri));
+    return { uri, width, height };
+  };
+
+  const pickPhoto = async (source: 'library' | 'camera'): Promise<PickPhotoResult> => {
+    if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+      return { status: 'denied' };
+    }
+    const { assets } = await launchPicker(source);
+    if (!assets) return { status: 'cancelled' };
+    return { status: 'picked', photo: await convertPickedFile(assets[0].uri) };
+  };
+
+  const encodePng = async (photo: Photo, maxSidePx: number): Promise<string> => {
+    const { uri, base64 } = await transformImage(
+      photo.uri,
+      (context, size) => context.resize(limitSize(size, maxSidePx)),
+      { format: SaveFormat.PNG, base64: true },
+    );
+    deleteTemporaryFile(uri);
+    return base64!;
+  };
+
+  return {
+    pickPhoto: (source) => pickPhoto(source).catch(() => ({ status: 'unreadable' })),
+    encodePng,
+    readPixels: async (photo, maxSidePx) => decodePng(await encodePng(photo, maxSidePx)),
+    discardPhoto: (photo) => deleteTemporaryFile(photo.uri),
+  };
+}
+
+async function launchPicker(source: 'library' | 'camera'): Promise<ImagePicker.ImagePickerResult> {
+  // Android keeps the choice here if it destroyed the activity while the picker was open.
+  const pendingResult = await ImagePicker.getPendingResultAsync();
+  if (pendingResult && 'assets' in pendingResult && pendingResult.assets) return pendingResult;
+  return source === 'camera'
+    ? ImagePicker.launchCameraAsync()
+    : ImagePicker.launchImageLibraryAsync();
+}
