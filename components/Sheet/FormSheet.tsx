@@ -1,0 +1,66 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import {
+  useForm,
+  useFormState,
+  type DefaultValues,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { ZodType } from 'zod';
+import { Button } from '@/components/Button/Button';
+import { Sheet } from '@/components/Sheet/Sheet';
+import { useAction } from '@/hooks/useAction';
+import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
+
+interface FormSheetProps<Values extends FieldValues, Output> {
+  readonly title: string;
+  readonly schema: ZodType<Output, Values>;
+  readonly defaultValues: DefaultValues<Values>;
+  readonly submitLabel: string;
+  readonly successMessage?: string;
+  /** The sheet closes when it resolves. If it rejects, the user is told and the entries stay. */
+  readonly onSubmit: (output: Output) => Promise<unknown>;
+  readonly onClose: () => void;
+  readonly children: (
+    form: UseFormReturn<Values, unknown, Output>,
+    submit: () => void,
+  ) => ReactNode;
+  /** Drawn below the submit button. */
+  readonly footer?: ReactNode;
+}
+
+/** A sheet with a validated form. It asks before it discards edits. */
+export function FormSheet<Values extends FieldValues, Output>({
+  title,
+  schema,
+  defaultValues,
+  submitLabel,
+  successMessage,
+  onSubmit,
+  onClose,
+  children,
+  footer,
+}: FormSheetProps<Values, Output>): ReactNode {
+  const form = useForm<Values, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const { isDirty } = useFormState({ control: form.control });
+  const { isRunning, runAction } = useAction();
+  const confirmDiscard = useConfirmDiscard();
+
+  const submit = (): Promise<unknown> =>
+    form.handleSubmit(async (output) => {
+      if (await runAction(() => onSubmit(output), { successMessage })) onClose();
+    })();
+
+  const requestClose = async (): Promise<void> => {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  };
+
+  return (
+    <Sheet title={title} onClose={requestClose}>
+      {children(form, submit)}
+      <Button label={submitLabel} isLoading={isRunning} onPress={submit} />
+      {footer}
+    </Sheet>
+  );
+}

@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openColorScreen(colorId: string): void {
+  router.push({ pathname: '/color/[colorId]', params: { colorId } });
+}
