@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { AppText } from '@/components/Text/AppText';
+import { SPACING } from '@/constants/design';
+import { ClockControls } from '@/dev/controls/ClockControls';
+import { NotificationControls } from '@/dev/controls/NotificationControls';
+import { StorageControls } from '@/dev/controls/StorageControls';
+
+export function ControlPanel(): ReactNode {
+  const isPreview = Platform.OS === 'web';
+  return (
+    <ScrollView testID="dev-controls" contentContainerStyle={styles.content}>
+      <AppText variant="title">Dev controls</AppText>
+      <ClockControls />
+      {isPreview && (
+        <>
+          <NotificationControls />
+          <StorageControls />
+        </>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md, padding: SPACING.lg },
+});
