@@ -17,7 +17,7 @@ import type {
 const DISPLAY_PRICES = { monthly: '$4.99', yearly: '$29.99', lifetime: '$69.99' };
 const PERIOD_MONTHS = { monthly: 1, yearly: 12 };
 
-interface BillingState {
+export interface BillingState {
   readonly plan: Plan | 'none';
   /** The subscription that still runs after a purchase of lifetime. */
   readonly earlierPlan: SubscriptionPlan | null;

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/components/Button/Button';
+import { EmptyState } from '@/components/Feedback/EmptyState';
+import { PLUS_FEATURES } from '@/constants/plus-features';
+import { openPaywall } from '@/hooks/plus/open-paywall';
+import { useRestorePurchases } from '@/hooks/plus/useRestorePurchases';
+import { useStoredValue } from '@/hooks/useStoredValue';
+import { entitlementStore } from '@/store/entitlement-store';
+import type { PlusFeature } from '@/types/billing.types';
+import { describePlanStatus } from '@/utils/billing/describe-plan-status';
+
+/** Offers Plus to a free user, and a new check to a buyer whose offline allowance has run out. */
+export function LockedFeature({ feature }: { readonly feature: PlusFeature }): ReactNode {
+  const record = useStoredValue(entitlementStore);
+  const { isRestoring, restorePurchases } = useRestorePurchases();
+
+  if (record?.entitlement) {
+    const { detail } = describePlanStatus(record.entitlement, record);
+    return (
+      <EmptyState icon="cloud-offline" tone="warning" title="Plus is paused" message={detail}>
+        <Button label="Restore Plus" isLoading={isRestoring} onPress={restorePurchases} />
+      </EmptyState>
+    );
+  }
+
+  const { reason, description } = PLUS_FEATURES[feature];
+  return (
+    <EmptyState icon="lock-closed" title={reason} message={description}>
+      <Button label="See Plus plans" onPress={() => openPaywall(feature)} />
+    </EmptyState>
+  );
+}
