@@ -1,0 +1,1 @@
+export { RecentScansScreen as default } from '@/components/Result/RecentScansScreen';

@@ -1,0 +1,1 @@
+export { WalkthroughScreen as default } from '@/components/Walkthrough/WalkthroughScreen';

@@ -1,0 +1,34 @@
+import { useEffect } from 'react';
+import { useCatalogStore } from '@/store/catalog-store';
+import type { Catalog } from '@/types/catalog.types';
+import { getPaintIndex } from '@/utils/catalog/get-paint-index';
+import { getPaintLabs } from '@/utils/catalog/get-paint-labs';
+import { loadBundledCatalog } from '@/utils/catalog/load-bundled-catalog';
+
+/** Parses and indexes the catalog in idle time, so that the first Result does not have to. */
+export function useCatalogWarmUp(isEnabled: boolean): void {
+  const downloadedCatalog = useCatalogStore((state) => state.downloadedCatalog);
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    const getCatalog = (): Catalog => downloadedCatalog ?? loadBundledCatalog();
+    return scheduleIdleTasks([
+      getCatalog,
+      () => getPaintLabs(getCatalog().paints),
+      () => getPaintIndex(getCatalog()),
+    ]);
+  }, [downloadedCatalog, isEnabled]);
+}
+
+/** Runs one task per idle period. Returns a function that cancels the remaining tasks. */
+function scheduleIdleTasks(tasks: readonly (() => unknown)[]): () => void {
+  let handle: number;
+  const scheduleTask = (index: number): void => {
+    handle = requestIdleCallback(() => {
+      tasks[index]();
+      if (index + 1 < tasks.length) scheduleTask(index + 1);
+    });
+  };
+  scheduleTask(0);
+  return () => cancelIdleCallback(handle);
+}

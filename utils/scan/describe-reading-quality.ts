@@ -1,0 +1,31 @@
+import type { Reading } from '@/types/scan.types';
+
+interface ReadingQuality {
+  readonly level: 1 | 2 | 3;
+  readonly label: string;
+  readonly explanation: string;
+}
+
+/** How far the reading can be trusted. ΔE cannot say: some paint is near even a wrong reading. */
+export function describeReadingQuality({
+  method,
+  lightState,
+  isCalibrated,
+}: Reading): ReadingQuality {
+  if (!isCalibrated) {
+    return {
+      level: 1,
+      label: 'Low',
+      explanation: 'Without white paper it can be several shades off. Your retake is free.',
+    };
+  }
+  if (method === 'ambient') {
+    return {
+      level: 2,
+      label: 'Fair',
+      explanation: `Read with white paper, but in ${lightState} light.`,
+    };
+  }
+  const light = method === 'flash' ? 'under the flash' : 'in good light';
+  return { level: 3, label: 'Good', explanation: `Read with white paper ${light}.` };
+}

@@ -1,0 +1,14 @@
+import type { Scan, ScanAccess } from '@/types/scan.types';
+
+interface AccessInput {
+  readonly hasPlus: boolean;
+  readonly freeScansLeft: number;
+  readonly retakeScan: Scan | null;
+}
+
+/** One rule for Capture and for flash, so flash is free exactly as long as scans are. */
+export function resolveScanAccess({ hasPlus, freeScansLeft, retakeScan }: AccessInput): ScanAccess {
+  if (retakeScan && !retakeScan.isCalibrated) return 'retake';
+  if (hasPlus) return 'plus';
+  return freeScansLeft > 0 ? 'free-scan' : 'locked';
+}
