@@ -9,6 +9,8 @@ export const MIN_AMBIENT_LUX = 2;
 
 /** The torch must add this share of the ambient luminance, or subtraction amplifies frame errors. */
 export const MIN_TORCH_GAIN = 0.3;
+/** A typical phone torch at 20 cm. */
+export const ASSUMED_TORCH_LUX = 325;
 
 /** Folded white office paper. */
 export const CARD_REFLECTANCE = 0.85;

@@ -61,7 +61,7 @@ export type FlashRefusalReason =
   | 'no-torch-signal'
   /** The torch adds under 5%. Discard the ambient calibration, since the user will move. */
   | 'too-far'
-  /** The torch adds 5–30%. Discard the ambient calibration, since the user will move. */
+  /** The torch adds too little, to the surface or to the card. Discard the ambient calibration. */
   | 'move-closer'
   /** The card and the surface were at different distances. Discard the ambient calibration. */
   | 'distance-changed'
@@ -88,7 +88,7 @@ export interface AmbientSignal {
   readonly xyz: Xyz;
   /** `xyz` with the chromaticity of the `auto` frame. */
   readonly autoXyz: Xyz;
-  /** The luminance of the brightest cells over the mean luminance. */
+  /** The luminance of the brightest cells over the mean luminance; 1 without a shadow. */
   readonly peakRatio: number;
   readonly spread: number;
   readonly isPatterned: boolean;
@@ -106,8 +106,8 @@ export interface TorchSignal {
   readonly xyz: Xyz;
   /** The added luminance over the ambient luminance. */
   readonly gain: number;
-  /** True when the torch reveals a pattern that a shadow or darkness hid. */
-  readonly isPatterned: boolean;
+  /** True when it shows an edge or a pattern. False when `gain` is too low to tell. */
+  readonly isUneven: boolean;
 }
 
 /** The card or the surface in a capture with a torch frame. */

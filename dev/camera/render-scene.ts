@@ -3,50 +3,64 @@ import { CARD_REFLECTANCE } from '@/constants/measurement';
 import type { FrameKind, SimulatedScene } from '@/dev/camera/simulate-frame';
 import type { Xyz } from '@/types/color.types';
 import { adaptXyz } from '@/utils/color/adapt-xyz';
+import { convertChromaticityToXyz } from '@/utils/color/convert-chromaticity';
 import { convertHexToLab } from '@/utils/color/convert-hex';
 import { convertKelvinToXyz } from '@/utils/color/convert-kelvin-to-xyz';
 import { convertLabToXyz, convertXyzToLab } from '@/utils/color/convert-lab';
 import { clampValue } from '@/utils/math/clamp-value';
 import { createRandom } from '@/utils/math/create-random';
-import { addVectors, scaleVector } from '@/utils/measurement/vector-math';
+import { addVectors, interpolateVectors, scaleVector } from '@/utils/measurement/vector-math';
 
-const LIGHTS = {
-  daylight: { kelvin: 5800, lux: 300 },
-  bulb: { kelvin: 2700, lux: 150 },
-  dim: { kelvin: 4500, lux: 10 },
-  shadow: { kelvin: 5800, lux: 360 },
+interface Light {
+  readonly white: Xyz;
+  readonly lux: number;
+  /** 0 for a smooth spectrum, 1 for that of a low-CRI white LED. */
+  readonly ledStrength: number;
+}
+
+const LIGHTS: Record<SimulatedScene['light'], Light> = {
+  daylight: { white: convertKelvinToXyz(5800), lux: 300, ledStrength: 0 },
+  bulb: { white: convertKelvinToXyz(2700), lux: 150, ledStrength: 0.5 },
+  dim: { white: convertKelvinToXyz(5500), lux: 10, ledStrength: 0 },
+  shadow: { white: convertKelvinToXyz(5800), lux: 300, ledStrength: 0 },
 };
 const SHADOW_TRANSMITTANCE = 0.4;
-const TORCH_WHITE = convertKelvinToXyz(5300);
-const TORCH_CANDELA = 13;
+/** About 5000 K, with the green cast that a phone's sensor gives an LED. */
+const TORCH: Light = {
+  white: convertChromaticityToXyz({ x: 0.343, y: 0.372 }),
+  lux: 325,
+  ledStrength: 1,
+};
+const TORCH_REFERENCE_DISTANCE_CM = 20;
 const PAPER_XYZ = scaleVector(D65_WHITE, CARD_REFLECTANCE);
 const TEXTURE_SEED = 7;
-/** A shaky hand tilts the phone, which shades another side of the reticle in each frame. */
-const SHAKE_GRADIENTS = { auto: 0.26, daylight: -0.26, torch: 0 };
+/** A shaky hand shades another side of the reticle in each frame, and moves the shadow. */
+const SHAKE_OFFSETS: Record<FrameKind, number> = { auto: 0.26, daylight: -0.26, torch: 0 };
 
 export function getLightWhite(scene: SimulatedScene): Xyz {
-  return convertKelvinToXyz(LIGHTS[scene.light].kelvin);
+  return LIGHTS[scene.light].white;
 }
 
 /** The radiance in front of the lens in cd/m², as a row-major grid of `side` × `side` pixels. */
 export function renderScene(scene: SimulatedScene, kind: FrameKind, side: number): Xyz[] {
-  const lightWhite = getLightWhite(scene);
-  const torchLux = TORCH_CANDELA / (scene.distanceCm / 100) ** 2;
+  const shakeOffset = scene.isShaky ? SHAKE_OFFSETS[kind] : 0;
+  const distanceFactor = (TORCH_REFERENCE_DISTANCE_CM / scene.distanceCm) ** 2;
   return renderReflectances(scene, side).map((reflectance, index) => {
     const x = ((index % side) + 0.5) / side - 0.5;
     const y = (Math.floor(index / side) + 0.5) / side - 0.5;
     const shadowFactor =
-      scene.light === 'shadow' ? clampValue(0.7 - 2 * y, SHADOW_TRANSMITTANCE, 1) : 1;
-    const shakeFactor = scene.isShaky ? 1 + SHAKE_GRADIENTS[kind] * x : 1;
-    const ambientLux = LIGHTS[scene.light].lux * shadowFactor * shakeFactor;
-    const ambient = reflectLight(reflectance, lightWhite, ambientLux);
+      scene.light === 'shadow'
+        ? clampValue(0.7 - 2 * (y + shakeOffset / 2), SHADOW_TRANSMITTANCE, 1)
+        : 1;
+    const ambient = reflectLight(
+      reflectance,
+      LIGHTS[scene.light],
+      shadowFactor * (1 + shakeOffset * x),
+    );
     if (kind !== 'torch') return ambient;
 
     const beamFactor = 1.05 + 0.15 * y - 0.3 * (x * x + y * y);
-    return addVectors(
-      ambient,
-      reflectLight(applyLedSpectrum(reflectance), TORCH_WHITE, torchLux * beamFactor),
-    );
+    return addVectors(ambient, reflectLight(reflectance, TORCH, distanceFactor * beamFactor));
   });
 }
 
@@ -74,12 +88,17 @@ function renderReflectances(scene: SimulatedScene, side: number): Xyz[] {
   });
 }
 
-function reflectLight(reflectance: Xyz, lightWhite: Xyz, lux: number): Xyz {
-  return scaleVector(adaptXyz(reflectance, D65_WHITE, lightWhite), lux / Math.PI);
-}
-
-/** A white LED's blue peak and yellow phosphor stretch b* and compress a*. */
-function applyLedSpectrum(reflectance: Xyz): Xyz {
+function reflectLight(reflectance: Xyz, light: Light, illuminanceFactor: number): Xyz {
+  // An LED's blue peak and yellow phosphor stretch b* and compress a*.
   const { L, a, b } = convertXyzToLab(reflectance);
-  return convertLabToXyz({ L: L + 0.06 * b, a: 0.92 * a - 0.11 * b, b: 1.28 * b - 0.09 * a });
+  const ledReflectance = convertLabToXyz({
+    L: L + 0.07 * b,
+    a: 0.92 * a - 0.12 * b,
+    b: 1.33 * b - 0.1 * a,
+  });
+  const xyz = interpolateVectors(reflectance, ledReflectance, light.ledStrength);
+  return scaleVector(
+    adaptXyz(xyz, D65_WHITE, light.white),
+    (light.lux * illuminanceFactor) / Math.PI,
+  );
 }

@@ -44,14 +44,15 @@ const NOISE_SEEDS = { auto: 1, daylight: 2, torch: 3 };
  *
  * The torch falls off with the square of the distance, so flash gives:
  *
- * | Light    | A reading up to | `move-closer` up to | `too-far` |
- * | -------- | --------------- | ------------------- | --------- |
- * | daylight | 40 cm           | 100 cm              | beyond    |
- * | shadow   | 45 cm           | 110 cm              | beyond    |
- * | bulb     | 50 cm           | 130 cm              | beyond    |
- * | dim      | 200 cm          | 500 cm              | beyond    |
+ * | Light    | `move-closer` from | `too-far` from |
+ * | -------- | ------------------ | -------------- |
+ * | daylight | 40 cm              | 95 cm          |
+ * | shadow   | 47 cm              | 115 cm         |
+ * | bulb     | 55 cm              | 135 cm         |
+ * | dim      | 210 cm             | 520 cm         |
  *
- * So 20, 70 and 160 cm show the three outcomes in every light but dim.
+ * So 20, 70 and 160 cm show the three outcomes in every light but dim. Without a calibration,
+ * `move-closer` starts at the latest at 34 cm for navy, 105 cm for sage and 155 cm for white.
  */
 export function simulateFrame(
   scene: SimulatedScene,

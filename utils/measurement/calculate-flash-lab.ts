@@ -1,8 +1,13 @@
 import { D65_WHITE } from '@/constants/color-spaces';
-import { MIN_AMBIENT_LUX, SHADOW_THRESHOLD_SPREAD } from '@/constants/measurement';
+import {
+  ASSUMED_TORCH_LUX,
+  MIN_AMBIENT_LUX,
+  SHADOW_THRESHOLD_SPREAD,
+} from '@/constants/measurement';
 import type { Lab, Xyz } from '@/types/color.types';
 import type { FlashSignals, TorchCalibration } from '@/types/measurement.types';
 import { adaptXyz } from '@/utils/color/adapt-xyz';
+import { calculateDeltaE } from '@/utils/color/calculate-delta-e';
 import { convertChromaticityToXyz } from '@/utils/color/convert-chromaticity';
 import { convertXyzToLab } from '@/utils/color/convert-lab';
 import { calculateAmbientLab } from '@/utils/measurement/calculate-ambient-lab';
@@ -10,76 +15,86 @@ import {
   calculateReflectance,
   estimateReflectance,
 } from '@/utils/measurement/calculate-reflectance';
+import { correctLedSpectrum } from '@/utils/measurement/correct-led-spectrum';
 import { estimateLight } from '@/utils/measurement/estimate-light';
+import { estimateTorchRatio } from '@/utils/measurement/estimate-torch-ratio';
 import { scaleVector } from '@/utils/measurement/vector-math';
 
 /** A 5000 K white LED, as a phone records it at the fixed white balance. */
 const NOMINAL_TORCH: TorchCalibration = { x: 0.325, y: 0.36 };
-/** At 20 cm. */
-const ASSUMED_TORCH_LUX = 325;
 
-/** The ambient reading's share of the result. */
-interface BlendWeights {
-  readonly lightness: number;
-  readonly chroma: number;
-}
+/** The share of an apparent change in torch brightness that is corrected, in log space. */
+const TORCH_RATIO_WEIGHT = 0.8;
+/** The ambient reading's share of a* and b*. Two lights' spectral errors partly cancel. */
+const AMBIENT_CHROMA_WEIGHT = 0.35;
+/** More than the spectra of two white lights can shift one paint. */
+const MAX_DISAGREEMENT_DELTA_E = 15;
+const NO_CARD_LIGHTNESS_WEIGHT = 0.3;
+const NO_CARD_CHROMA_WEIGHT = 0.15;
 
-/** Moving the phone by 1 cm changes the torch's light by 10%, and the room's not at all. */
-const EVEN_LIGHT_WEIGHTS: BlendWeights = { lightness: 0.8, chroma: 0.35 };
-const OUT_OF_GAMUT_WEIGHTS: BlendWeights = { lightness: 0.8, chroma: 0 };
-/** A shadow can move between the card and the surface. */
-const SHADOW_WEIGHTS: BlendWeights = { lightness: 0.6, chroma: 0 };
-const NO_CARD_WEIGHTS: BlendWeights = { lightness: 0.3, chroma: 0.15 };
-
-/** The surface's color under the torch, relative to the card at the same distance. */
+/** The surface's color under the torch, relative to the card at about the same distance. */
 export function calculateFlashLab(surface: FlashSignals, card: FlashSignals): Lab {
-  const torchLab = convertTorchReflectanceToLab(
-    calculateReflectance(surface.torch.xyz, card.torch.xyz),
-  );
-  const { illuminanceLux, spread } = estimateLight(surface.ambient, card.ambient);
-  if (illuminanceLux < MIN_AMBIENT_LUX || surface.ambient.isUnderexposed) return torchLab;
-
-  if (spread > SHADOW_THRESHOLD_SPREAD) {
-    const litReflectance = calculateReflectance(
-      scaleVector(surface.ambient.xyz, surface.ambient.peakRatio),
-      scaleVector(card.ambient.xyz, card.ambient.peakRatio),
-    );
-    return blendLabs(torchLab, convertXyzToLab(litReflectance), SHADOW_WEIGHTS);
-  }
+  const torchLab = calculateTorchLab(surface, card);
+  if (!isAmbientUsable(surface, card) || surface.ambient.isOutOfGamut) return torchLab;
   return blendLabs(
     torchLab,
     calculateAmbientLab(surface.ambient, card.ambient),
-    surface.ambient.isOutOfGamut ? OUT_OF_GAMUT_WEIGHTS : EVEN_LIGHT_WEIGHTS,
+    0,
+    AMBIENT_CHROMA_WEIGHT,
   );
 }
 
 /** A rough color under the torch, without a card. */
 export function estimateFlashLab(
-  { ambient, torch }: FlashSignals,
+  surface: FlashSignals,
   torchCalibration: TorchCalibration | null,
 ): Lab {
   const torchWhite = convertChromaticityToXyz(torchCalibration ?? NOMINAL_TORCH);
   const torchLab = convertTorchReflectanceToLab(
-    estimateReflectance(adaptXyz(torch.xyz, torchWhite, D65_WHITE), ASSUMED_TORCH_LUX),
+    estimateReflectance(adaptXyz(surface.torch.xyz, torchWhite, D65_WHITE), ASSUMED_TORCH_LUX),
   );
-  const { illuminanceLux, spread } = estimateLight(ambient, null);
-  if (illuminanceLux < MIN_AMBIENT_LUX || spread > SHADOW_THRESHOLD_SPREAD) return torchLab;
-  return blendLabs(torchLab, calculateAmbientLab(ambient, null), NO_CARD_WEIGHTS);
+  if (!isAmbientUsable(surface, null)) return torchLab;
+  const ambientLab = calculateAmbientLab(surface.ambient, null);
+  return blendLabs(torchLab, ambientLab, NO_CARD_LIGHTNESS_WEIGHT, NO_CARD_CHROMA_WEIGHT);
 }
 
-/**
- * Also corrects for a white LED's blue peak and yellow phosphor, which stretch b* and compress a*
- * even after adaptation. The coefficients are a fit to 24 LED spectra, not confirmed on a phone.
- */
+/** True when the torch frame shows another color than the ambient frames. */
+export function hasColorChanged(surface: FlashSignals, card: FlashSignals): boolean {
+  if (!isAmbientUsable(surface, card) || surface.ambient.isOutOfGamut) return false;
+  const ambientLab = calculateAmbientLab(surface.ambient, card.ambient);
+  return calculateDeltaE(calculateTorchLab(surface, card), ambientLab) > MAX_DISAGREEMENT_DELTA_E;
+}
+
+function calculateTorchLab(surface: FlashSignals, card: FlashSignals): Lab {
+  // Moving the phone by 1 cm changes the torch's light by 10%, and the room's not at all.
+  const torchFactor = (estimateTorchRatio(surface, card) ?? 1) ** TORCH_RATIO_WEIGHT;
+  return convertTorchReflectanceToLab(
+    calculateReflectance(surface.torch.xyz, scaleVector(card.torch.xyz, torchFactor)),
+  );
+}
+
+function isAmbientUsable(surface: FlashSignals, card: FlashSignals | null): boolean {
+  const { illuminanceLux, spread } = estimateLight(surface.ambient, card?.ambient ?? null);
+  return (
+    !surface.ambient.isUnderexposed &&
+    illuminanceLux >= MIN_AMBIENT_LUX &&
+    spread <= SHADOW_THRESHOLD_SPREAD
+  );
+}
+
 function convertTorchReflectanceToLab(reflectance: Xyz): Lab {
-  const { L, a, b } = convertXyzToLab(reflectance);
-  return { L: L - 0.05 * b, a: a + 0.1 * (a + b), b: b + 0.08 * a - 0.24 * b };
+  return correctLedSpectrum(convertXyzToLab(reflectance), 1);
 }
 
-function blendLabs(torchLab: Lab, ambientLab: Lab, weights: BlendWeights): Lab {
+function blendLabs(
+  torchLab: Lab,
+  ambientLab: Lab,
+  lightnessWeight: number,
+  chromaWeight: number,
+): Lab {
   return {
-    L: torchLab.L + weights.lightness * (ambientLab.L - torchLab.L),
-    a: torchLab.a + weights.chroma * (ambientLab.a - torchLab.a),
-    b: torchLab.b + weights.chroma * (ambientLab.b - torchLab.b),
+    L: torchLab.L + lightnessWeight * (ambientLab.L - torchLab.L),
+    a: torchLab.a + chromaWeight * (ambientLab.a - torchLab.a),
+    b: torchLab.b + chromaWeight * (ambientLab.b - torchLab.b),
   };
 }

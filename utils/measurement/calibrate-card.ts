@@ -16,10 +16,10 @@ export function calibrateCard(frames: FrameSet): CalibrationResult {
   }
 
   const ambient = readAmbientSignal(frames);
-  const torch = readTorchSignal(frames, ambient);
+  const torch = readTorchSignal(frames);
   const isTorchUsable = torch !== null && torch.gain >= MIN_TORCH_GAIN;
   // Only the torch can show that a spread is a shadow and not the card's edge.
-  const hasEdge = isTorchUsable ? torch.isPatterned : ambient.spread > SHADOW_THRESHOLD_SPREAD;
+  const hasEdge = isTorchUsable ? torch.isUneven : ambient.spread > SHADOW_THRESHOLD_SPREAD;
   if (ambient.isPatterned || hasEdge) return { status: 'rejected', reason: 'uneven' };
   if (isCardColored(ambient, torch)) return { status: 'rejected', reason: 'colored' };
 

@@ -1,5 +1,6 @@
 import type { CameraFrame } from '@/types/camera.types';
 import type { RadianceGrid } from '@/types/measurement.types';
+import { calculateMedian } from '@/utils/math/calculate-percentile';
 import { calculateLuminance, calculateMean } from '@/utils/measurement/grid-statistics';
 
 const MAX_NOISE_AT_ISO_100 = 0.02;
@@ -14,13 +15,15 @@ export function estimateMaxSensorNoise({ iso }: CameraFrame): number {
  * sensor noise and any texture that hand movement shifted, but no smooth change in shading.
  */
 export function estimateTemporalNoise(firstGrid: RadianceGrid, secondGrid: RadianceGrid): number {
-  const logRatios = calculateLogRatios(firstGrid, secondGrid);
-  const side = Math.sqrt(logRatios.length);
-  const squaredDifferences = logRatios
-    .slice(side)
-    .map((logRatio, index) => (logRatio - logRatios[index]) ** 2);
-  // A difference between vertical neighbors sums the variances of two pixels in two frames.
-  return Math.sqrt(calculateMean(squaredDifferences) / 4);
+  const differences = subtractVerticalNeighbors(calculateLogRatios(firstGrid, secondGrid));
+  // Each difference sums the variances of two pixels in two frames.
+  return Math.sqrt(calculateMean(differences.map((difference) => difference ** 2)) / 4);
+}
+
+/** The relative standard deviation of a pixel's luminance. The median ignores a single edge. */
+export function estimateTexture(grid: RadianceGrid): number {
+  const logLuminances = grid.map((pixel) => Math.log(calculateLuminance(pixel)));
+  return calculateMedian(subtractVerticalNeighbors(logLuminances).map(Math.abs));
 }
 
 /** The natural logarithm of the luminance ratio at each position of two grids. */
@@ -28,4 +31,8 @@ export function calculateLogRatios(firstGrid: RadianceGrid, secondGrid: Radiance
   return firstGrid.map((pixel, index) =>
     Math.log(calculateLuminance(pixel) / calculateLuminance(secondGrid[index])),
   );
+}
+
+function subtractVerticalNeighbors(values: readonly number[]): number[] {
+  return values.slice(Math.sqrt(values.length)).map((value, index) => value - values[index]);
 }

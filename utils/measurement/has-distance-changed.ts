@@ -1,25 +1,18 @@
 import { MAX_SURFACE_TO_CARD_RATIO, MIN_TORCH_GAIN } from '@/constants/measurement';
 import type { FlashSignals } from '@/types/measurement.types';
+import { estimateTorchRatio } from '@/utils/measurement/estimate-torch-ratio';
 
-/** The torch falls off with the square of the distance, so this is a 25% change in distance. */
-const MAX_LOG_RATIO = 2 * Math.log(1.25);
+/** The torch falls off with the square of the distance, so this is a 35% change in distance. */
+const MAX_LOG_RATIO = 2 * Math.log(1.35);
 /** The exposure error that subtraction leaves at a torch gain of 1. It grows as the gain falls. */
-const SUBTRACTION_ERROR = 0.25;
+const SUBTRACTION_ERROR = 0.2;
 
-/**
- * Compares the torch's share of the light on the surface and on the card. Reflectance cancels in
- * that share, so under the same room light it depends only on the distance.
- */
+/** True when the surface was plainly nearer to the torch than the card, or farther from it. */
 export function hasDistanceChanged(surface: FlashSignals, card: FlashSignals): boolean {
-  if (surface.ambient.isUnderexposed || card.ambient.isUnderexposed) {
+  const torchRatio = estimateTorchRatio(surface, card);
+  if (torchRatio === null)
     return surface.torch.xyz[1] > MAX_SURFACE_TO_CARD_RATIO * card.torch.xyz[1];
-  }
-  const logRatio = Math.log(calculateTorchShare(surface) / calculateTorchShare(card));
-  const gain = Math.max(MIN_TORCH_GAIN, Math.min(surface.torch.gain, card.torch.gain));
-  return Math.abs(logRatio) > Math.hypot(MAX_LOG_RATIO, SUBTRACTION_ERROR / gain);
-}
 
-/** Uses the brightest ambient cells, which a moving shadow leaves unchanged. */
-function calculateTorchShare({ ambient, torch }: FlashSignals): number {
-  return torch.xyz[1] / (ambient.xyz[1] * ambient.peakRatio);
+  const gain = Math.max(MIN_TORCH_GAIN, Math.min(surface.torch.gain, card.torch.gain));
+  return Math.abs(Math.log(torchRatio)) > Math.hypot(MAX_LOG_RATIO, SUBTRACTION_ERROR / gain);
 }

@@ -1,12 +1,19 @@
 import type { RadianceGrid } from '@/types/measurement.types';
 import { calculateLogRatios } from '@/utils/measurement/estimate-noise';
-import { calculateMean } from '@/utils/measurement/grid-statistics';
+import {
+  calculateInlierRange,
+  calculateLuminance,
+  calculateMean,
+  calculateSpread,
+} from '@/utils/measurement/grid-statistics';
 
 /** A change of white balance alone moves the luminance of a saturated color by less than this. */
 const MAX_MEAN_LOG_RATIO = Math.log(2);
 const MAX_LOG_RATIO_RANGE = 0.3;
-/** The largest range of 16 log ratios that noise causes, in standard deviations of one cell. */
-const RANGE_PER_NOISE = 8;
+/** The largest range of log ratios that noise causes, in standard deviations of one cell. */
+const RANGE_PER_NOISE = 6;
+/** Even a steady hand shifts a shadow's edge a little. */
+const RANGE_PER_SPREAD = 0.5;
 
 /** True when the cells of two torch-off frames differ in level or shading beyond `cellNoise`. */
 export function hasMotion(
@@ -15,9 +22,13 @@ export function hasMotion(
   cellNoise: number,
 ): boolean {
   const logRatios = calculateLogRatios(firstCells, secondCells);
-  const range = Math.max(...logRatios) - Math.min(...logRatios);
+  const [low, high] = calculateInlierRange(logRatios);
+  const spread = Math.min(
+    ...[firstCells, secondCells].map((cells) => calculateSpread(cells.map(calculateLuminance))),
+  );
   return (
     Math.abs(calculateMean(logRatios)) > MAX_MEAN_LOG_RATIO ||
-    range > Math.hypot(MAX_LOG_RATIO_RANGE, RANGE_PER_NOISE * cellNoise)
+    high - low >
+      Math.hypot(MAX_LOG_RATIO_RANGE, RANGE_PER_NOISE * cellNoise, RANGE_PER_SPREAD * spread)
   );
 }

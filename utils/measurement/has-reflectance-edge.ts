@@ -1,6 +1,11 @@
 import { CELLS_PER_SIDE } from '@/constants/measurement';
 import type { RadianceGrid } from '@/types/measurement.types';
-import { calculateLuminance, calculateMean } from '@/utils/measurement/grid-statistics';
+import { estimateTexture } from '@/utils/measurement/estimate-noise';
+import {
+  averageCells,
+  calculateLuminance,
+  calculateMean,
+} from '@/utils/measurement/grid-statistics';
 
 /** Root mean square, in log luminance. A 25% step across the middle of the reticle leaves 0.056. */
 const MAX_RESIDUAL = 0.05;
@@ -26,11 +31,15 @@ const BEAM_BASIS = [
  * True when the torch-only cells vary in a way that the beam cannot explain. Their plain spread
  * cannot tell, because a tilted torch alone spreads them by 35%.
  */
-export function hasReflectanceEdge(torchOnlyCells: RadianceGrid, torchGain: number): boolean {
-  const logLuminances = torchOnlyCells.map((cell) => Math.log(calculateLuminance(cell)));
+export function hasReflectanceEdge(torchOnlyGrid: RadianceGrid, torchGain: number): boolean {
+  const logLuminances = averageCells(torchOnlyGrid).map((cell) =>
+    Math.log(calculateLuminance(cell)),
+  );
   const residuals = BEAM_BASIS.reduce(subtractProjection, logLuminances);
   const rootMeanSquare = Math.sqrt(calculateMean(residuals.map((residual) => residual ** 2)));
-  return rootMeanSquare > Math.hypot(MAX_RESIDUAL, SUBTRACTION_ERROR / torchGain);
+  const cellTexture =
+    (estimateTexture(torchOnlyGrid) * CELLS_PER_SIDE) / Math.sqrt(torchOnlyGrid.length);
+  return rootMeanSquare > Math.hypot(MAX_RESIDUAL, SUBTRACTION_ERROR / torchGain, cellTexture);
 }
 
 function subtractProjection(values: number[], basis: number[]): number[] {

@@ -1,12 +1,12 @@
 import { SHADOW_THRESHOLD_SPREAD } from '@/constants/measurement';
 import type { FrameSet } from '@/types/camera.types';
 import type { AmbientSignal } from '@/types/measurement.types';
+import { calculatePercentile } from '@/utils/math/calculate-percentile';
 import { isFrameOutOfGamut, isFrameUnderexposed } from '@/utils/measurement/check-frame-levels';
 import { convertFrameToRadiance } from '@/utils/measurement/convert-frame-to-radiance';
 import { estimateMaxSensorNoise, estimateTemporalNoise } from '@/utils/measurement/estimate-noise';
 import {
   averageCells,
-  calculateInlierRange,
   calculateLuminance,
   calculateMean,
   calculateMeanXyz,
@@ -17,6 +17,9 @@ import { hasMotion } from '@/utils/measurement/has-motion';
 import { hasRepeatingEdges } from '@/utils/measurement/has-repeating-edges';
 import { replaceOutliers } from '@/utils/measurement/replace-outliers';
 import { addVectors, scaleVector } from '@/utils/measurement/vector-math';
+
+/** The second brightest of 16 cells, since the brightest may hold a glint. */
+const PEAK_PERCENTILE = 14 / 15;
 
 /** Summarises the `auto` and `daylight` frames. */
 export function readAmbientSignal({ auto, daylight }: FrameSet): AmbientSignal {
@@ -33,19 +36,21 @@ export function readAmbientSignal({ auto, daylight }: FrameSet): AmbientSignal {
     calculateLuminance(addVectors(cell, daylightCells[index])),
   );
   const spread = calculateSpread(cellLuminances);
+  const isEven = spread <= SHADOW_THRESHOLD_SPREAD;
   const noise = estimateTemporalNoise(autoGrid, daylightGrid);
   const cellNoise = noise * Math.sqrt(autoCells.length / autoGrid.length);
   const isUnderexposed = isFrameUnderexposed(auto);
   // Other sources light a shadow, so it can differ in hue. Only the torch tells it from a pattern.
   const hasSeveralHues =
-    spread <= SHADOW_THRESHOLD_SPREAD &&
-    hasHuePattern(autoGrid, Math.min(noise, estimateMaxSensorNoise(auto)));
+    isEven && hasHuePattern(autoGrid, Math.min(noise, estimateMaxSensorNoise(auto)));
   const isPatterned = !isUnderexposed && (hasSeveralHues || hasRepeatingEdges(autoGrid));
 
   return {
     xyz: scaleVector(daylightXyz, luminance / daylightXyz[1]),
     autoXyz: scaleVector(autoXyz, luminance / autoXyz[1]),
-    peakRatio: calculateInlierRange(cellLuminances)[1] / calculateMean(cellLuminances),
+    peakRatio: isEven
+      ? 1
+      : calculatePercentile(cellLuminances, PEAK_PERCENTILE) / calculateMean(cellLuminances),
     spread: isPatterned || isUnderexposed ? 0 : spread,
     isPatterned,
     isOutOfGamut: isFrameOutOfGamut(daylight),

@@ -8,11 +8,17 @@ const OUTLIER_DEVIATION_FACTOR = 4.5;
 /** As a share of the median pixel, so that quantisation steps on a smooth wall are not outliers. */
 const MIN_OUTLIER_DEVIATION = 0.08;
 
+/** Replaces the pixels of a scuff or a glint with the mean of the others. */
+export function replaceOutliers(grid: RadianceGrid, inlierMask = findInliers(grid)): RadianceGrid {
+  const inlierMean = averageVectors(grid.filter((_, index) => inlierMask[index]));
+  return grid.map((pixel, index) => (inlierMask[index] ? pixel : inlierMean));
+}
+
 /**
- * Replaces the pixels of a scuff or a glint with the mean of the others. Returns `grid` itself when
- * more than `MAX_OUTLIER_SHARE` deviate, because a shadow or a pattern must stay visible.
+ * Marks the pixels near the median. Marks every pixel when more than `MAX_OUTLIER_SHARE` deviate,
+ * because a shadow or a pattern must stay visible.
  */
-export function replaceOutliers(grid: RadianceGrid): RadianceGrid {
+export function findInliers(grid: RadianceGrid): boolean[] {
   const [red, green, blue] = [0, 1, 2].map((channel) =>
     calculateMedian(grid.map((pixel) => pixel[channel])),
   );
@@ -23,9 +29,7 @@ export function replaceOutliers(grid: RadianceGrid): RadianceGrid {
     OUTLIER_DEVIATION_FACTOR * calculateMedian(deviations),
     MIN_OUTLIER_DEVIATION * Math.hypot(red, green, blue),
   );
-  const inliers = grid.filter((_, index) => deviations[index] <= maxDeviation);
-  if (inliers.length < grid.length * (1 - MAX_OUTLIER_SHARE)) return grid;
-
-  const inlierMean = averageVectors(inliers);
-  return grid.map((pixel, index) => (deviations[index] <= maxDeviation ? pixel : inlierMean));
+  const outlierCount = deviations.filter((deviation) => deviation > maxDeviation).length;
+  const hasTooManyOutliers = outlierCount > grid.length * MAX_OUTLIER_SHARE;
+  return deviations.map((deviation) => hasTooManyOutliers || deviation <= maxDeviation);
 }
