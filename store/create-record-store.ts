@@ -26,13 +26,13 @@ export function createRecordStore<Item extends StoredRecord>(
   name: string,
   schema: ZodType<Item>,
 ): RecordStore<Item> {
-  // The map changes in place and the list is sorted on demand, so one save costs the same at any size.
+  // The map changes in place and one save never sorts the list, so saving stays fast at any size.
   const recordsById = new Map<string, Item>();
   let sortedRecords: readonly Item[] | null = null;
   const revisionStore = createStore(() => 0);
 
-  const publishChange = (): void => {
-    sortedRecords = null;
+  const publishChange = (patchedRecords: readonly Item[] | null = null): void => {
+    sortedRecords = patchedRecords;
     revisionStore.setState((revision) => revision + 1);
   };
 
@@ -44,8 +44,12 @@ export function createRecordStore<Item extends StoredRecord>(
 
   const writeRecords = async (table: Table<Item>, records: readonly Item[]): Promise<void> => {
     await table.writeRows(records.map((record) => [record.id, record]));
+    const patchedRecords =
+      sortedRecords && records.length === 1
+        ? patchSortedRecords(sortedRecords, records[0], recordsById.get(records[0].id))
+        : null;
     for (const record of records) recordsById.set(record.id, record);
-    publishChange();
+    publishChange(patchedRecords);
   };
 
   return {
@@ -72,4 +76,19 @@ export function createRecordStore<Item extends StoredRecord>(
 
 function compareByCreation(first: StoredRecord, second: StoredRecord): number {
   return Number(first.createdAt > second.createdAt) - Number(first.createdAt < second.createdAt);
+}
+
+/** Applies an edit, or adds the newest record. Returns null for a change that needs a sort. */
+function patchSortedRecords<Item extends StoredRecord>(
+  records: readonly Item[],
+  record: Item,
+  previousRecord: Item | undefined,
+): Item[] | null {
+  if (!previousRecord) {
+    return record.createdAt >= (records[0]?.createdAt ?? '') ? [record].concat(records) : null;
+  }
+  if (previousRecord.createdAt !== record.createdAt) return null;
+  const patchedRecords = records.slice();
+  patchedRecords[records.indexOf(previousRecord)] = record;
+  return patchedRecords;
 }

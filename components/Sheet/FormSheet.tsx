@@ -21,6 +21,8 @@ interface FormSheetProps<Values extends FieldValues, Output> {
   readonly successMessage?: string;
   /** The sheet closes when it resolves. If it rejects, the user is told and the entries stay. */
   readonly onSubmit: (output: Output) => Promise<unknown>;
+  /** Runs after validation. The form stays open until it calls `save`, which may be later or never. */
+  readonly guardSubmit?: (output: Output, save: () => void) => void;
   readonly onClose: () => void;
   readonly children: (
     form: UseFormReturn<Values, unknown, Output>,
@@ -38,6 +40,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   submitLabel,
   successMessage,
   onSubmit,
+  guardSubmit,
   onClose,
   children,
   footer,
@@ -47,10 +50,14 @@ export function FormSheet<Values extends FieldValues, Output>({
   const { isRunning, runAction } = useAction();
   const confirmDiscard = useConfirmDiscard();
 
+  const save = async (output: Output): Promise<void> => {
+    if (await runAction(() => onSubmit(output), { successMessage })) onClose();
+  };
+
   const submit = (): Promise<unknown> =>
-    form.handleSubmit(async (output) => {
-      if (await runAction(() => onSubmit(output), { successMessage })) onClose();
-    })();
+    form.handleSubmit((output) =>
+      guardSubmit ? guardSubmit(output, () => save(output)) : save(output),
+    )();
 
   const requestClose = async (): Promise<void> => {
     if (!isDirty || (await confirmDiscard())) onClose();
