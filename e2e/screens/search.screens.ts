@@ -1,0 +1,22 @@
+import { expect, test } from '@/e2e/support/fixtures';
+
+test('search and color screens', async ({ app, page }) => {
+  await app.launch({ path: '/search' });
+  await expect(app.getText('Colors of the Year')).toBeVisible();
+  await app.captureScreen('search-suggestions');
+
+  await page.getByLabel('Paint name or code').fill('qqqzzz');
+  await expect(app.getText('No paint found')).toBeVisible();
+  await app.captureScreen('search-empty');
+
+  await page.getByLabel('Paint name or code').fill('sycamore');
+  await expect(app.getButton(/^Sycamore Stand/)).toBeVisible();
+  await app.captureScreen('search-results');
+
+  await app.tapButton(/^Sycamore Stand/);
+  await expect(app.getButton('Order sample')).toBeVisible();
+  await app.captureScreen('color-top');
+
+  await app.getText('Approximate').scrollIntoViewIfNeeded();
+  await app.captureScreen('color-codes');
+});
