@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/Button/Touchable';
 import { Card } from '@/components/Card/Card';
-import { Icon } from '@/components/Icon/Icon';
 import { PaletteStrip } from '@/components/Paint/PaletteStrip';
-import { AppText } from '@/components/Text/AppText';
-import { COLORS, SPACING } from '@/constants/design';
+import { CardCaption } from '@/components/Palettes/CardCaption';
 
 interface PaletteCardProps {
   readonly name: string;
@@ -19,29 +16,8 @@ export function PaletteCard({ name, subtitle, hexes, onPress }: PaletteCardProps
     <Touchable onPress={() => onPress()}>
       <Card>
         {hexes.length > 0 && <PaletteStrip hexes={hexes} />}
-        <View style={styles.caption}>
-          <View style={styles.text}>
-            <AppText variant="headline" numberOfLines={2}>
-              {name}
-            </AppText>
-            <AppText variant="caption" color={COLORS.textSecondary} numberOfLines={2}>
-              {subtitle}
-            </AppText>
-          </View>
-          <Icon name="chevron-forward" size={18} color={COLORS.textSecondary} />
-        </View>
+        <CardCaption name={name} subtitle={subtitle} />
       </Card>
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  caption: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-  },
-  text: { flex: 1 },
-});

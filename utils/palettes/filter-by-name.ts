@@ -5,7 +5,9 @@ export interface NamedRecord {
   readonly name: string;
 }
 
-const getNameKey = memoizeByIdentity(({ name }: NamedRecord) => normalizeName(name));
+const getSearchFields = memoizeByIdentity(({ name }: NamedRecord) => ({
+  nameKey: normalizeName(name),
+}));
 
 /** The records whose name contains every word of `query`: exact matches first, then in order. */
 export function filterByName<Item extends NamedRecord>(
@@ -19,7 +21,7 @@ export function filterByName<Item extends NamedRecord>(
   const exactMatches: Item[] = [];
   const partialMatches: Item[] = [];
   for (const record of records) {
-    const nameKey = getNameKey(record);
+    const { nameKey } = getSearchFields(record);
     if (nameKey === queryKey) exactMatches.push(record);
     else if (words.every((word) => nameKey.includes(word))) partialMatches.push(record);
   }

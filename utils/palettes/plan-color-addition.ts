@@ -1,4 +1,4 @@
-import { MAX_PALETTE_COLOR_COUNT } from '@/constants/palettes';
+import { MAX_PALETTE_COLOR_COUNT, PALETTE_LIMIT_MESSAGE } from '@/constants/palettes';
 import type { Palette } from '@/types/palette.types';
 import { formatCount } from '@/utils/text/format-count';
 
@@ -16,10 +16,7 @@ export function planColorAddition(palette: Palette, colorIds: readonly string[])
 
   if (newCount === 0) return { status: 'duplicate', message: `Already in ${name}` };
   if (totalCount > MAX_PALETTE_COLOR_COUNT) {
-    return {
-      status: 'over-limit',
-      message: `A palette holds up to ${MAX_PALETTE_COLOR_COUNT} colors. Remove some or start a new palette.`,
-    };
+    return { status: 'over-limit', message: PALETTE_LIMIT_MESSAGE };
   }
   const hasDuplicates = newCount < new Set(colorIds).size;
   return {

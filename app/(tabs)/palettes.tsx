@@ -1,0 +1,1 @@
+export { PalettesTabScreen as default } from '@/components/Palettes/PalettesTabScreen';
