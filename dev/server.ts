@@ -43,8 +43,8 @@ async function startDevServer(): Promise<void> {
   });
   await server.register(cors, { exposedHeaders: ['etag', 'retry-after'] });
   registerFakeCheckoutPage(server, paymentProcessor);
-  await runServer(server, settings.HOST, settings.PORT);
-  console.log(`Order server listening at http://127.0.0.1:${server.addresses()[0].port}`);
+  const serverUrl = await runServer(server, settings.HOST, settings.PORT);
+  console.log(`Order server listening at ${serverUrl}`);
 }
 
 startDevServer().catch(exitWithError);

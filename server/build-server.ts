@@ -2,6 +2,7 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance, type FastifyLoggerOptions } from 'fastify';
 import { sql } from 'kysely';
 import { openDatabase } from '@/server/database/open-database';
+import { applyDeadline } from '@/server/http/apply-deadline';
 import { registerCatalogRoutes } from '@/server/http/register-catalog-routes';
 import { registerOrderRoutes } from '@/server/http/register-order-routes';
 import { registerReturnRoute } from '@/server/http/register-return-route';
@@ -21,11 +22,8 @@ interface ServerOptions {
 }
 
 const MAX_BODY_BYTES = 16 * 1024;
-/** Below the app's 15 s timeout, so the app always receives an answer. */
-const HANDLER_TIMEOUT_MS = 12_000;
 const REQUEST_RECEIVE_TIMEOUT_MS = 30_000;
 const MAX_REQUESTS_PER_MINUTE = 600;
-const MAX_RATE_LIMITED_CLIENT_COUNT = 50_000;
 const RECONCILIATION_INTERVAL_MS = 10 * 60_000;
 
 export async function buildServer({
@@ -37,7 +35,6 @@ export async function buildServer({
 }: ServerOptions): Promise<FastifyInstance> {
   const server = Fastify({
     bodyLimit: MAX_BODY_BYTES,
-    handlerTimeout: HANDLER_TIMEOUT_MS,
     requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
     trustProxy: trustedProxies,
     logger: { ...logger, serializers: LOG_SERIALIZERS },
@@ -48,11 +45,7 @@ export async function buildServer({
   // Fastify runs onClose hooks in reverse order, so the pool outlives everything registered below.
   server.addHook('onClose', () => database.destroy());
 
-  await server.register(rateLimit, {
-    max: MAX_REQUESTS_PER_MINUTE,
-    timeWindow: '1 minute',
-    cache: MAX_RATE_LIMITED_CLIENT_COUNT,
-  });
+  await server.register(rateLimit, { max: MAX_REQUESTS_PER_MINUTE, timeWindow: '1 minute' });
   server.setErrorHandler(handleError);
   server.setNotFoundHandler({ preHandler: server.rateLimit() }, (_request, reply) =>
     sendNotFound(reply),
@@ -64,7 +57,7 @@ export async function buildServer({
   registerReturnRoute(server);
   registerCatalogRoutes(server);
   server.get('/health', { logLevel: 'warn' }, async () => {
-    await sql`select 1`.execute(database);
+    await applyDeadline(sql`select 1`.execute(database));
     return { status: 'ok' };
   });
   scheduleReconciliation(server, dependencies, reconciliationIntervalMs);

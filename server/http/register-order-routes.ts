@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { SAMPLE_TOTAL_CENTS } from '@/constants/sample-order';
 import type { Order, OrderState } from '@/server/database/schema.types';
+import { applyDeadline } from '@/server/http/apply-deadline';
 import { sendError, sendNotFound } from '@/server/http/send-error';
 import { createOrder, type OrderRejection } from '@/server/orders/create-order';
 import { findSyncedOrder } from '@/server/orders/find-synced-order';
@@ -72,7 +73,7 @@ export function registerOrderRoutes(
     const body = createOrderRequestSchema.safeParse(request.body);
     if (!body.success) return sendError(reply, describeInvalidBody(body.error));
 
-    const creation = await createOrder(dependencies, body.data, idempotencyKey.data);
+    const creation = await applyDeadline(createOrder(dependencies, body.data, idempotencyKey.data));
     if (creation.status === 'rejected') return sendError(reply, REJECTION_BODIES[creation.reason]);
     reply.code(creation.status === 'created' ? 201 : 200);
     return convertOrderToResponse(creation.order);
@@ -80,7 +81,7 @@ export function registerOrderRoutes(
 
   server.get<{ Params: { id: string } }>('/sample-orders/:id', async (request, reply) => {
     reply.header('cache-control', 'no-store');
-    const order = await findSyncedOrder(dependencies, request.params.id);
+    const order = await applyDeadline(findSyncedOrder(dependencies, request.params.id));
     return order ? convertOrderToResponse(order) : sendNotFound(reply);
   });
 }

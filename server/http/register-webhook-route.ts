@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { applyDeadline } from '@/server/http/apply-deadline';
 import { sendError } from '@/server/http/send-error';
 import { findSyncedOrder } from '@/server/orders/find-synced-order';
 import type { OrderDependencies } from '@/server/orders/order.types';
@@ -29,7 +30,9 @@ export function registerWebhookRoute(
       if (event.type === 'invalid_signature') {
         return sendError(reply, { code: event.type, message: 'Signature verification failed' });
       }
-      if (event.type === 'order_changed') await findSyncedOrder(dependencies, event.orderId);
+      if (event.type === 'order_changed') {
+        await applyDeadline(findSyncedOrder(dependencies, event.orderId));
+      }
       return { received: true };
     });
   });

@@ -9,12 +9,11 @@ const ORDER_ID_BYTES = 16;
 
 export function buildPendingOrder(
   request: CreateOrderRequest,
-  color: CatalogColor,
+  color: Pick<CatalogColor, 'brand' | 'name' | 'code'>,
   idempotencyKey: string | undefined,
 ): Order {
   const createdAt = new Date();
   return {
-    ...request.contact,
     id: randomBytes(ORDER_ID_BYTES).toString('hex'),
     orderNumber: createOrderNumber(),
     idempotencyKey: idempotencyKey ?? null,
@@ -31,5 +30,6 @@ export function buildPendingOrder(
     checkoutUrl: null,
     createdAt,
     updatedAt: createdAt,
+    ...request.contact,
   };
 }

@@ -44,17 +44,19 @@ export async function createOrder(
   idempotencyKey: string | undefined,
 ): Promise<OrderCreation> {
   const { database } = dependencies;
-
-  // First, so that a retry finds its order even after the price or the catalog has changed.
-  const existingOrder =
-    idempotencyKey && (await findOrder(database, 'idempotencyKey', idempotencyKey));
-  if (existingOrder) return resumeOrder(dependencies, existingOrder, request);
-
   const color = findColorById(loadBundledCatalog(), request.colorId);
-  if (!color) return { status: 'rejected', reason: 'unknown_color' };
-  if (request.amountCents !== SAMPLE_TOTAL_CENTS) {
-    return { status: 'rejected', reason: 'price_changed' };
+  const hasCurrentPrice = request.amountCents === SAMPLE_TOTAL_CENTS;
+
+  // The insert detects a retry. A request that can return before it is looked up here, so that a
+  // retry finds its order even after the price or the catalog has changed.
+  const canReturnEarly = !color || !hasCurrentPrice || request.replacesOrderId !== undefined;
+  if (idempotencyKey && canReturnEarly) {
+    const existingOrder = await findOrder(database, 'idempotencyKey', idempotencyKey);
+    if (existingOrder) return resumeOrder(dependencies, existingOrder, request);
   }
+
+  if (!color) return { status: 'rejected', reason: 'unknown_color' };
+  if (!hasCurrentPrice) return { status: 'rejected', reason: 'price_changed' };
 
   const replacedOrder =
     request.replacesOrderId && (await findOrder(database, 'id', request.replacesOrderId));

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 import { listOrderIds } from '@/server/database/order-queries';
 import { findSyncedOrder } from '@/server/orders/find-synced-order';
@@ -26,19 +27,20 @@ export function scheduleReconciliation(
   intervalMs: number,
 ): void {
   const controller = new AbortController();
-  let timer: NodeJS.Timeout | undefined;
-  let currentPass: Promise<void> | undefined;
+  const { signal } = controller;
+  let loop: Promise<void> | undefined;
 
-  function startPass(): void {
-    currentPass = reconcileOrders(dependencies, controller.signal).then(() => {
-      timer = setTimeout(startPass, intervalMs);
-    });
+  async function runLoop(): Promise<void> {
+    while (!signal.aborted) {
+      await reconcileOrders(dependencies, signal);
+      // `sleep` rejects only on abort, which ends the loop.
+      await sleep(intervalMs, undefined, { signal }).catch(() => undefined);
+    }
   }
 
-  server.addHook('onListen', async () => startPass());
-  server.addHook('preClose', async () => controller.abort());
-  server.addHook('onClose', async () => {
-    await currentPass;
-    clearTimeout(timer);
+  server.addHook('onListen', async () => {
+    loop = runLoop();
   });
+  server.addHook('preClose', async () => controller.abort());
+  server.addHook('onClose', async () => loop);
 }

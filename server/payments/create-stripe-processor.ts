@@ -19,6 +19,7 @@ interface StripeProcessorOptions {
   readonly clientConfig?: Stripe.StripeConfig;
 }
 
+/** The SDK restarts this timeout on every chunk, so routes also apply an overall deadline. */
 const REQUEST_TIMEOUT_MS = 4_000;
 const CONFLICT_TIMEOUT_MS = 8_000;
 const CONFLICT_RETRY_DELAY_MS = 250;
@@ -56,8 +57,6 @@ function throwDependencyError(error: unknown): never {
 
 export function createStripeProcessor(options: StripeProcessorOptions): PaymentProcessor {
   const { sessions } = new Stripe(options.secretKey, {
-    // The default client restarts its timeout on every chunk; this one times the whole request.
-    httpClient: Stripe.createFetchHttpClient(),
     timeout: REQUEST_TIMEOUT_MS,
     maxNetworkRetries: 1,
     telemetry: false,
