@@ -7,8 +7,8 @@ export const PRIVACY_TEXT = {
       icon: 'phone-portrait-outline',
       title: 'What stays on this phone',
       paragraphs: [
-        'Colors are measured on your phone. Camera frames and the photos you pick never leave it.',
-        'Scans, palettes, projects, rooms and reminders are stored only here. We never upload them.',
+        'Colors are measured right here. Camera frames and the photos you pick never leave your phone.',
+        'Scans, palettes, projects, rooms and reminders are stored only on this phone. We never upload them.',
       ],
     },
     {

@@ -15,7 +15,7 @@ export function OwnedPlan(): ReactNode {
         <Notice
           tone="accent"
           title="Switching to lifetime?"
-          message={`Buying it doesn’t cancel your ${subscription.plan} plan. We’ll take you there to cancel afterward.`}
+          message={`Buying it doesn’t cancel your ${subscription.plan} plan. We’ll help you cancel it afterward.`}
         />
       )}
       <PlusPlanCard />

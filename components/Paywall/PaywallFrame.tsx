@@ -33,9 +33,14 @@ export function PaywallFrame({ header, footer, children }: PaywallFrameProps): R
           onPress={restorePurchases}
         />
       </View>
-      <ScrollView bounces={false} tabIndex={0} contentContainerStyle={styles.content}>
+      <ScrollView
+        bounces={false}
+        tabIndex={0}
+        style={styles.rounded}
+        contentContainerStyle={styles.content}
+      >
         <View onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}>{header}</View>
-        <View style={styles.body}>{children}</View>
+        <View style={[styles.body, styles.rounded]}>{children}</View>
       </ScrollView>
       <View style={[styles.footer, { paddingBottom: insets.bottom }]}>{footer}</View>
     </View>
@@ -43,7 +48,7 @@ export function PaywallFrame({ header, footer, children }: PaywallFrameProps): R
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: COLORS.page },
+  screen: { flex: 1, backgroundColor: COLORS.accent },
   gradient: { position: 'absolute', top: 0, left: 0, right: 0 },
   bar: {
     height: BAR_HEIGHT_PT,
@@ -52,14 +57,13 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: 20,
   },
+  rounded: { borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
   content: { flexGrow: 1 },
   body: {
     flexGrow: 1,
     gap: SPACING.md,
     padding: SPACING.lg,
     paddingTop: 20,
-    borderTopLeftRadius: RADII.sheet,
-    borderTopRightRadius: RADII.sheet,
     backgroundColor: COLORS.page,
   },
   footer: {

@@ -23,7 +23,7 @@ export function PaywallHeader({ subtitle }: { readonly subtitle: string }): Reac
             {features.map((feature) => (
               <View key={feature} style={styles.feature}>
                 <Icon name={PLUS_FEATURES[feature].icon} size={17} color={COLORS.onDark} />
-                <AppText variant="bodyStrong" color={COLORS.onDark}>
+                <AppText variant="bodyStrong" color={COLORS.onDark} style={styles.label}>
                   {PLUS_FEATURES[feature].name}
                 </AppText>
               </View>
@@ -39,5 +39,6 @@ const styles = StyleSheet.create({
   header: { gap: 2, paddingHorizontal: 20, paddingBottom: 18 },
   columns: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.md },
   column: { flexGrow: 1, gap: SPACING.sm },
+  label: { fontSize: 14 },
   feature: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });
