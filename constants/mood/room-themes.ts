@@ -1,0 +1,64 @@
+import type { MoodTheme } from '@/types/mood.types';
+
+export const ROOM_THEMES: readonly MoodTheme[] = [
+  {
+    words: 'bedroom guestroom',
+    mains: ['mist', 'sage', 'plaster', 'oatmeal', 'heather'],
+    accents: ['slate', 'taupe', 'thyme', 'dusty rose', 'walnut'],
+  },
+  {
+    words: 'livingroom lounge familyroom sittingroom den',
+    mains: ['greige', 'sage', 'linen', 'denim'],
+    accents: ['cognac', 'navy', 'olive', 'camel'],
+  },
+  {
+    words: 'kitchen pantry',
+    mains: ['porcelain', 'sage', 'cream', 'dusty blue'],
+    accents: ['navy', 'forest green', 'brass', 'terracotta'],
+  },
+  {
+    words: 'bathroom bath shower ensuite laundry',
+    mains: ['sea glass', 'mist', 'chalk', 'duck egg'],
+    accents: ['verdigris', 'navy', 'camel', 'charcoal'],
+  },
+  {
+    words: 'diningroom dining powderroom',
+    mains: ['navy', 'forest green', 'marsala', 'mushroom'],
+    accents: ['brass', 'cognac', 'plaster', 'ink'],
+  },
+  {
+    words: 'office study workspace studio',
+    mains: ['eucalyptus', 'slate', 'greige', 'pine'],
+    accents: ['cognac', 'ink', 'ocher', 'walnut'],
+  },
+  {
+    words: 'library reading book',
+    mains: ['forest green', 'oxblood', 'petrol', 'walnut'],
+    accents: ['brass', 'cognac', 'camel', 'ink'],
+  },
+  {
+    words: 'nursery baby',
+    mains: ['celadon', 'blush', 'powder blue', 'cream'],
+    accents: ['sage', 'peach', 'dusty blue', 'honey', 'dusty rose'],
+  },
+  {
+    words: 'kid child children playroom toddler teen boy girl',
+    mains: ['sky', 'mint', 'butter', 'peach'],
+    accents: ['coral', 'denim', 'sunflower', 'jade'],
+  },
+  {
+    words: 'hallway hall entry entryway foyer mudroom staircase',
+    mains: ['linen', 'lichen', 'greige', 'dusty blue'],
+    accents: ['charcoal', 'terracotta', 'navy', 'camel'],
+  },
+  {
+    words: 'exterior porch facade siding patio',
+    mains: ['porcelain', 'slate', 'thyme', 'greige'],
+    accents: ['soot', 'brick', 'navy', 'walnut'],
+  },
+  {
+    words: 'basement garage gym attic',
+    mains: ['chalk', 'linen', 'pearl', 'mist'],
+    accents: ['denim', 'honey', 'graphite', 'eucalyptus'],
+  },
+];
