@@ -1,4 +1,5 @@
-import type { OpeningKind, SurfaceKind } from '@/types/room.types';
+import { METERS_PER_INCH } from '@/constants/units';
+import type { OpeningKind, SurfaceKind, SurfaceSize } from '@/types/room.types';
 import type { UnitSystem } from '@/types/settings.types';
 
 export const MIN_LENGTH_M = 0.01;
@@ -9,6 +10,8 @@ export const MIN_COVERAGE_M2_PER_L = 1;
 export const MAX_COVERAGE_M2_PER_L = 30;
 export const COAT_COUNTS = [1, 2, 3, 4];
 
+export const DEFAULT_FINISH = { sheen: 'eggshell', coats: 2, coverageM2PerL: 10 } as const;
+
 export const SURFACE_LABELS: Readonly<Record<SurfaceKind, string>> = {
   wall: 'Wall',
   door: 'Door',
@@ -18,11 +21,8 @@ export const SURFACE_LABELS: Readonly<Record<SurfaceKind, string>> = {
 
 export const SURFACE_KINDS: readonly SurfaceKind[] = ['wall', 'door', 'window', 'opening'];
 
-/** `width` and `height` are the text that the preset enters in the form. */
-export interface SizePreset {
+export interface SizePreset extends SurfaceSize {
   readonly label: string;
-  readonly width: string;
-  readonly height: string;
 }
 
 export const OPENING_PRESETS: Readonly<
@@ -30,38 +30,38 @@ export const OPENING_PRESETS: Readonly<
 > = {
   metric: {
     door: [
-      { label: 'Standard', width: '0.9 m', height: '2 m' },
-      { label: 'Narrow', width: '0.7 m', height: '2 m' },
-      { label: 'Double', width: '1.5 m', height: '2 m' },
-      { label: 'Patio', width: '1.8 m', height: '2.1 m' },
+      { label: 'Standard', widthM: 0.9, heightM: 2 },
+      { label: 'Narrow', widthM: 0.7, heightM: 2 },
+      { label: 'Double', widthM: 1.5, heightM: 2 },
+      { label: 'Patio', widthM: 1.8, heightM: 2.1 },
     ],
     window: [
-      { label: 'Small', width: '0.6 m', height: '0.9 m' },
-      { label: 'Medium', width: '1.2 m', height: '1.2 m' },
-      { label: 'Large', width: '1.8 m', height: '1.5 m' },
+      { label: 'Small', widthM: 0.6, heightM: 0.9 },
+      { label: 'Medium', widthM: 1.2, heightM: 1.2 },
+      { label: 'Large', widthM: 1.8, heightM: 1.5 },
     ],
     opening: [
-      { label: 'Archway', width: '1.2 m', height: '2.1 m' },
-      { label: 'Fireplace', width: '1.2 m', height: '1.1 m' },
-      { label: 'Built-in', width: '1.8 m', height: '2 m' },
+      { label: 'Archway', widthM: 1.2, heightM: 2.1 },
+      { label: 'Fireplace', widthM: 1.2, heightM: 1.1 },
+      { label: 'Built-in', widthM: 1.8, heightM: 2 },
     ],
   },
   imperial: {
     door: [
-      { label: 'Standard', width: '32″', height: '80″' },
-      { label: 'Entry', width: '36″', height: '80″' },
-      { label: 'Double', width: '60″', height: '80″' },
-      { label: 'Patio', width: '72″', height: '80″' },
+      { label: 'Standard', widthM: 32 * METERS_PER_INCH, heightM: 80 * METERS_PER_INCH },
+      { label: 'Entry', widthM: 36 * METERS_PER_INCH, heightM: 80 * METERS_PER_INCH },
+      { label: 'Double', widthM: 60 * METERS_PER_INCH, heightM: 80 * METERS_PER_INCH },
+      { label: 'Patio', widthM: 72 * METERS_PER_INCH, heightM: 80 * METERS_PER_INCH },
     ],
     window: [
-      { label: 'Small', width: '24″', height: '36″' },
-      { label: 'Medium', width: '36″', height: '48″' },
-      { label: 'Large', width: '72″', height: '60″' },
+      { label: 'Small', widthM: 24 * METERS_PER_INCH, heightM: 36 * METERS_PER_INCH },
+      { label: 'Medium', widthM: 36 * METERS_PER_INCH, heightM: 48 * METERS_PER_INCH },
+      { label: 'Large', widthM: 72 * METERS_PER_INCH, heightM: 60 * METERS_PER_INCH },
     ],
     opening: [
-      { label: 'Archway', width: '48″', height: '84″' },
-      { label: 'Fireplace', width: '48″', height: '42″' },
-      { label: 'Built-in', width: '72″', height: '80″' },
+      { label: 'Archway', widthM: 48 * METERS_PER_INCH, heightM: 84 * METERS_PER_INCH },
+      { label: 'Fireplace', widthM: 48 * METERS_PER_INCH, heightM: 42 * METERS_PER_INCH },
+      { label: 'Built-in', widthM: 72 * METERS_PER_INCH, heightM: 80 * METERS_PER_INCH },
     ],
   },
 };

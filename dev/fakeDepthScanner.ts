@@ -1,5 +1,6 @@
 import { createDevStore } from '@/dev/create-dev-store';
 import type { CapturedRoom, DepthScanner, RoomScanFailure } from '@/types/depth-scanner.types';
+import { waitMilliseconds } from '@/utils/time/wait-milliseconds';
 
 interface DepthScannerState {
   readonly outcome: 'captured' | 'cancelled' | 'unsupported' | RoomScanFailure;
@@ -29,7 +30,7 @@ export const useDepthScannerState = createDevStore<DepthScannerState>('depth-sca
 export const fakeDepthScanner: DepthScanner = {
   isSupported: () => useDepthScannerState.getState().outcome !== 'unsupported',
   async scanRoom() {
-    await new Promise((resolve) => setTimeout(resolve, SCAN_DURATION_MS));
+    await waitMilliseconds(SCAN_DURATION_MS);
     const { outcome } = useDepthScannerState.getState();
     switch (outcome) {
       case 'captured':

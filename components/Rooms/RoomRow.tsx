@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { IconCircle } from '@/components/Icon/IconCircle';
 import { ListRow } from '@/components/List/ListRow';
 import { Swatch } from '@/components/Paint/Swatch';
+import { openRoomScreen } from '@/hooks/rooms/open-room-screen';
 import { usePaint } from '@/hooks/rooms/usePaint';
 import { useUnitSystem } from '@/hooks/useUnitSystem';
 import type { Room } from '@/types/room.types';
@@ -18,7 +18,7 @@ export function RoomRow({ room }: { readonly room: Room }): ReactNode {
       }
       title={room.name}
       subtitle={describeRoom(room, paint, unitSystem)}
-      onPress={() => router.push({ pathname: '/room/[roomId]', params: { roomId: room.id } })}
+      onPress={() => openRoomScreen(room.id)}
     />
   );
 }

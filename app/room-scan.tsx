@@ -1,0 +1,1 @@
+export { RoomScanScreen as default } from '@/components/RoomScan/RoomScanScreen';

@@ -1,0 +1,60 @@
+import { useState, type ReactNode } from 'react';
+import { DetailScreen } from '@/components/Layout/DetailScreen';
+import { MissingScreen } from '@/components/Layout/MissingScreen';
+import { ScreenScrollView } from '@/components/Layout/ScreenScrollView';
+import { RoomActions } from '@/components/Rooms/RoomActions';
+import { RoomEditor } from '@/components/Rooms/RoomEditor';
+import { RoomLinks } from '@/components/Rooms/RoomLinks';
+import { RoomMenu } from '@/components/Rooms/RoomMenu';
+import { RoomPaintCard } from '@/components/Rooms/RoomPaintCard';
+import { navigateBack } from '@/hooks/navigate-back';
+import { usePaint } from '@/hooks/rooms/usePaint';
+import { useAction } from '@/hooks/useAction';
+import { useRecord } from '@/hooks/useRecord';
+import { roomStore } from '@/store/room-store';
+import type { Room } from '@/types/room.types';
+import { editGeometry } from '@/utils/rooms/edit-geometry';
+
+interface RoomScreenProps {
+  readonly roomId: string;
+  readonly isNew: boolean;
+}
+
+export function RoomScreen({ roomId, isNew }: RoomScreenProps): ReactNode {
+  const { runAction } = useAction();
+  // Keeps the room on screen, in place of "Not found", while the screen slides away after a deletion.
+  const [deletedRoom, setDeletedRoom] = useState<Room | null>(null);
+  const room = useRecord(roomStore, roomId) ?? deletedRoom;
+  const paint = usePaint(room?.colorId);
+  if (!room) return <MissingScreen subject="room" />;
+
+  const deleteRoom = async (): Promise<void> => {
+    setDeletedRoom(room);
+    const isDeleted = await runAction(() => roomStore.deleteRecords([roomId]), {
+      successMessage: 'Room deleted',
+    });
+    if (isDeleted) navigateBack();
+  };
+
+  return (
+    <DetailScreen
+      title={room.name}
+      action={<RoomMenu room={room} onDelete={deleteRoom} />}
+      footer={<RoomActions room={room} />}
+    >
+      <ScreenScrollView>
+        <RoomEditor
+          room={room}
+          hex={paint?.hex}
+          isInitiallyAdding={isNew && room.walls.length === 0}
+          onEdit={(edit) =>
+            roomStore.updateRecord(roomId, (current) => editGeometry(current, edit))
+          }
+        >
+          <RoomPaintCard room={room} />
+        </RoomEditor>
+        <RoomLinks room={room} />
+      </ScreenScrollView>
+    </DetailScreen>
+  );
+}

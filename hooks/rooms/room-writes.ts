@@ -1,0 +1,26 @@
+import { v4 as createUuid } from 'uuid';
+import { DEFAULT_FINISH } from '@/constants/rooms';
+import { roomStore } from '@/store/room-store';
+import type { Clock } from '@/types/device.types';
+import type { Room, RoomGeometry } from '@/types/room.types';
+
+/** Resolves to the new room's id. */
+export async function saveNewRoom(
+  clock: Clock,
+  name: string,
+  geometry: RoomGeometry = { walls: [], openings: [] },
+): Promise<string> {
+  const room = {
+    id: createUuid(),
+    createdAt: clock.getNow().toISOString(),
+    name,
+    ...geometry,
+    ...DEFAULT_FINISH,
+  };
+  await roomStore.saveRecord(room);
+  return room.id;
+}
+
+export function updateRoom(roomId: string, changes: Partial<Omit<Room, 'id'>>): Promise<void> {
+  return roomStore.updateRecord(roomId, (room) => ({ ...room, ...changes }));
+}
