@@ -80,13 +80,5 @@ export interface Catalog {
   readonly revision: number;
   readonly brands: readonly string[];
   readonly paints: PaintColumns;
-  readonly aliases: readonly ColorAlias[];
   readonly standards: Readonly<Record<StandardKey, StandardColumns>>;
-}
-
-/** Another code or name under which the brand sells a paint. Either may be empty. */
-export interface ColorAlias {
-  readonly rowIndex: number;
-  readonly code: string;
-  readonly name: string;
 }

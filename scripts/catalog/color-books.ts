@@ -42,10 +42,9 @@ function formatBehrCode(label: string): string {
   return label.replace(/\d+(?=[A-Z]?$)/, (digits) => digits.padStart(2, '0'));
 }
 
-/** Vista's labels are zero-based array indexes, except one that is already the code. */
+/** Vista's labels are zero-based array indexes. One label of the numbered range lacks its `C-`. */
 function formatVistaCode(label: string): string {
-  if (/^\d{4}$/.test(label)) return label;
-  const index = Number(label.slice(2));
-  const isNumbered = label.startsWith('C-') && index < VISTA_NUMBERED_COLOR_COUNT;
-  return isNumbered ? String(index + 1).padStart(4, '0') : '';
+  if (label.startsWith('K-')) return '';
+  const index = Number(label.replace('C-', ''));
+  return index < VISTA_NUMBERED_COLOR_COUNT ? String(index + 1).padStart(4, '0') : '';
 }

@@ -17,7 +17,6 @@ export async function createCatalog(): Promise<Catalog> {
     revision: CATALOG_REVISION,
     brands: BRANDS,
     paints,
-    aliases: [],
     standards,
   };
 }

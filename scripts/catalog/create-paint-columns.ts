@@ -2,6 +2,7 @@ import { BRANDS } from '@/constants/brands';
 import type { Paint } from '@/scripts/catalog/paint.types';
 import type { Catalog, PaintColumns, StandardColumns } from '@/types/catalog.types';
 import { findNearestRows } from '@/utils/catalog/find-nearest-rows';
+import { getLabIndex } from '@/utils/catalog/get-lab-index';
 import { convertHexToLab } from '@/utils/color/convert-hex';
 import { convertLabToXyz } from '@/utils/color/convert-lab';
 
@@ -26,7 +27,7 @@ export function createPaintColumns(
         Number(second.hasFullName) - Number(first.hasFullName),
     );
   const findNearestIndexes = (standard: StandardColumns): number[] =>
-    rows.map(({ lab }) => findNearestRows(standard, lab, 1)[0].rowIndex);
+    rows.map(({ lab }) => findNearestRows(getLabIndex(standard), lab, 1)[0].rowIndex);
 
   return {
     ids: rows.map(({ id }) => id),

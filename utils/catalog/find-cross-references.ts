@@ -1,5 +1,6 @@
 import type { Catalog, CatalogColor, CrossReference, StandardKey } from '@/types/catalog.types';
 import { findNearestRows } from '@/utils/catalog/find-nearest-rows';
+import { getLabIndex } from '@/utils/catalog/get-lab-index';
 import { convertLabToHex } from '@/utils/color/convert-hex';
 
 const SYSTEMS: readonly (readonly [StandardKey, CrossReference['system']])[] = [
@@ -16,7 +17,7 @@ export function findCrossReferences(
 ): CrossReference[] {
   return SYSTEMS.map(([key, system]) => {
     const standard = catalog.standards[key];
-    const [{ rowIndex, deltaE }] = findNearestRows(standard, color.lab, 1);
+    const [{ rowIndex, deltaE }] = findNearestRows(getLabIndex(standard), color.lab, 1);
     return {
       system,
       code: standard.codes[rowIndex],

@@ -2,21 +2,25 @@ import type { Catalog, ColorMatch } from '@/types/catalog.types';
 import type { Lab } from '@/types/color.types';
 import { findNearestRows } from '@/utils/catalog/find-nearest-rows';
 import { getColorAtRow } from '@/utils/catalog/get-color-at-row';
-import { getPaintLabs } from '@/utils/catalog/get-paint-labs';
+import { getPaintIndex } from '@/utils/catalog/get-paint-index';
 
 interface NearestColorOptions {
   readonly limit: number;
+  /** A display name. Restricts the search to that brand's whole range. */
   readonly brand?: string;
 }
 
+/**
+ * The exact nearest paints by CIEDE2000, nearest first; ties keep catalog order. Throws a
+ * `RangeError` if `lab` is not finite.
+ */
 export function findNearestColors(
   catalog: Catalog,
   lab: Lab,
   { limit, brand }: NearestColorOptions,
 ): ColorMatch[] {
-  const isEligible = (rowIndex: number): boolean =>
-    !brand || catalog.brands[catalog.paints.brandIndexes[rowIndex]] === brand;
-  return findNearestRows(getPaintLabs(catalog.paints), lab, limit, isEligible).map(
-    ({ rowIndex, deltaE }) => ({ color: getColorAtRow(catalog, rowIndex), deltaE }),
-  );
+  return findNearestRows(getPaintIndex(catalog, brand), lab, limit).map(({ rowIndex, deltaE }) => ({
+    color: getColorAtRow(catalog, rowIndex),
+    deltaE,
+  }));
 }

@@ -1,24 +1,68 @@
-import type { Catalog } from '@/types/catalog.types';
+import { z } from 'zod';
+import type { Catalog, LabColumns } from '@/types/catalog.types';
 import { CATALOG_FORMAT_VERSION } from '@/utils/catalog/catalog-format';
+import { catalogSchema } from '@/utils/catalog/catalog-schema';
+import { getPaintLabs } from '@/utils/catalog/get-paint-labs';
+import { getRowIndexById } from '@/utils/catalog/get-row-index-by-id';
 
-export const MAX_CATALOG_TEXT_LENGTH = 8_000_000;
+export const MAX_CATALOG_TEXT_LENGTH = 4_000_000;
+
+/** JavaScript engines round `Math.cbrt` differently in the last bits. */
+const LIGHTNESS_TOLERANCE = 1e-12;
+
+type RejectionReason =
+  'oversized' | 'malformed' | 'unsupported-version' | 'unsorted' | 'duplicate-ids';
 
 export type CatalogParseResult =
   | { readonly status: 'parsed'; readonly catalog: Catalog }
-  | {
-      readonly status: 'invalid';
-      readonly reason:
-        'oversized' | 'malformed' | 'unsupported-version' | 'unsorted' | 'duplicate-ids';
-    };
+  | { readonly status: 'invalid'; readonly reason: RejectionReason };
 
+const headerSchema = z.object({ formatVersion: z.number() });
+
+/** Validates the text of a catalog file, yielding between steps so that the UI stays responsive. */
 export async function parseCatalog(text: string): Promise<CatalogParseResult> {
-  if (text.length > MAX_CATALOG_TEXT_LENGTH) return { status: 'invalid', reason: 'oversized' };
+  if (text.length > MAX_CATALOG_TEXT_LENGTH) return createRejection('oversized');
+
+  const json = parseJson(text);
+  const header = headerSchema.safeParse(json);
+  if (!header.success) return createRejection('malformed');
+  if (header.data.formatVersion !== CATALOG_FORMAT_VERSION)
+    return createRejection('unsupported-version');
+
+  await yieldToEventLoop();
+  const { data: catalog } = catalogSchema.safeParse(json);
+  if (!catalog) return createRejection('malformed');
+
+  await yieldToEventLoop();
+  const { paints, standards } = catalog;
+  if (getRowIndexById(paints).size !== paints.ids.length) return createRejection('duplicate-ids');
+
+  await yieldToEventLoop();
+  const tables = [getPaintLabs(paints), ...Object.values(standards)];
+  return tables.every(isSortedByLightness)
+    ? { status: 'parsed', catalog }
+    : createRejection('unsorted');
+}
+
+function createRejection(reason: RejectionReason): CatalogParseResult {
+  return { status: 'invalid', reason };
+}
+
+function parseJson(text: string): unknown {
   try {
-    const catalog: Catalog = JSON.parse(text);
-    if (catalog.formatVersion !== CATALOG_FORMAT_VERSION)
-      return { status: 'invalid', reason: 'unsupported-version' };
-    return { status: 'parsed', catalog };
+    return JSON.parse(text);
   } catch {
-    return { status: 'invalid', reason: 'malformed' };
+    return undefined;
   }
+}
+
+function isSortedByLightness({ L }: LabColumns): boolean {
+  for (let rowIndex = 1; rowIndex < L.length; rowIndex++) {
+    if (L[rowIndex - 1] - L[rowIndex] > LIGHTNESS_TOLERANCE) return false;
+  }
+  return true;
+}
+
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
 }

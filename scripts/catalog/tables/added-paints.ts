@@ -12,6 +12,11 @@ export const ADDED_PAINTS: BrandTable<[code: string, name: string, hex: string]>
       ['OC-17', 'White Dove', '#EFEEE5'],
       ['OC-45', 'Swiss Coffee', '#EEECE1'],
       ['OC-65', 'Chantilly Lace', '#F4F6F1'],
+      ['OC-142', 'Sail Cloth', '#E4DECE'],
+      ['OC-144', 'Cream Agate', '#E6E1CC'],
+      ['OC-150', 'Brilliant White', '#EBEEE9'],
+      ['OC-151', 'White', '#EDEEEB'],
+      ['OC-152', 'Super White', '#F1F2EE'],
     ],
   },
   {

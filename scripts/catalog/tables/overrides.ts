@@ -2,8 +2,8 @@ import type { BrandTable } from '@/scripts/catalog/paint.types';
 
 /**
  * Benjamin Moore's full names, as recorded in the GitHub repository josh-williams/undertone
- * (a87d40f), and the names that colornerd stores in a broken encoding. `key` is the printed code,
- * or the source label of a paint without one.
+ * (a87d40f), and the names that colornerd stores in a broken encoding or case. `key` is the printed
+ * code, or the source label of a paint without one.
  */
 export const NAME_OVERRIDES: BrandTable<[key: string, name: string]> = [
   {
@@ -31,9 +31,12 @@ export const NAME_OVERRIDES: BrandTable<[key: string, name: string]> = [
       ['HC-170', 'Stonington Gray'],
       ['HC-172', 'Revere Pewter'],
       ['HC-173', 'Edgecomb Gray'],
+      ['OC-27', 'Balboa Mist'],
       ['OC-130', 'Cloud White'],
+      ['OC-149', "Decorator's White"],
     ],
   },
+  { brand: 'Valspar', rows: [['3003-10C', 'Cream in My Coffee']] },
   { brand: 'Behr', rows: [['UL250-10', 'Grape Crème']] },
   {
     brand: 'Hallman Lindsay',
