@@ -5,7 +5,7 @@ import { catalogSchema } from '@/utils/catalog/catalog-schema';
 import { getPaintLabs } from '@/utils/catalog/get-paint-labs';
 import { getRowIndexById } from '@/utils/catalog/get-row-index-by-id';
 
-export const MAX_CATALOG_TEXT_LENGTH = 4_000_000;
+const MAX_CATALOG_TEXT_LENGTH = 4_000_000;
 
 /** JavaScript engines round `Math.cbrt` differently in the last bits. */
 const LIGHTNESS_TOLERANCE = 1e-12;
