@@ -20,7 +20,7 @@ const STATUS_NOTICES: Readonly<Record<PurchaseResult['status'], NoticeProps | nu
     tone: 'danger',
     icon: 'alert-circle',
     title: 'The purchase didn’t go through',
-    message: 'Check the payment method on your store account and try again.',
+    message: 'Check your payment method and try again. If you were charged, tap Restore.',
   },
   unavailable: {
     tone: 'danger',

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle, G, Rect } from 'react-native-svg';
 import { COLORS } from '@/constants/design';
-import { PLAN_CHIP_HEXES } from '@/constants/plan-illustration';
+import { ILLUSTRATION_COLORS } from '@/constants/scan-colors';
 
+const { navy, terracotta, khaki, sage, ivory } = ILLUSTRATION_COLORS;
+const CHIP_HEXES = [navy, terracotta, khaki, sage, ivory];
 const FIRST_ANGLE_DEGREES = -42;
 const ANGLE_STEP_DEGREES = 20;
 
@@ -10,7 +12,7 @@ const ANGLE_STEP_DEGREES = 20;
 export function ChipFan(): ReactNode {
   return (
     <Svg aria-hidden width={88} height={66} viewBox="0 0 96 72">
-      {PLAN_CHIP_HEXES.map((hex, index) => (
+      {CHIP_HEXES.map((hex, index) => (
         <G
           key={hex}
           transform={`rotate(${FIRST_ANGLE_DEGREES + index * ANGLE_STEP_DEGREES} 48 58)`}

@@ -61,6 +61,6 @@ test('a locked deep link after the offline allowance', async ({ app }) => {
   await app.captureScreen('plus-gate-paused');
 
   await app.setDevControls({ 'Store connection': 'Online' });
-  await expect(app.getButton('See Plus plans')).toBeVisible();
+  await expect(app.getText('Mood search is part of Plus')).toBeVisible();
   await app.captureScreen('plus-gate-locked');
 });

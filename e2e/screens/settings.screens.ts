@@ -1,5 +1,9 @@
 import { expect, test } from '@/e2e/support/fixtures';
-import { createLifetimeRecord, launchWithBilling } from '@/e2e/support/plus-seeds';
+import {
+  createLifetimeRecord,
+  createTrialState,
+  launchWithBilling,
+} from '@/e2e/support/plus-seeds';
 
 test('settings and its pages on the free plan', async ({ app, page }) => {
   await app.launch({ path: '/settings' });
@@ -22,8 +26,7 @@ test('settings and its pages on the free plan', async ({ app, page }) => {
 });
 
 test('settings in a trial with notifications off', async ({ app }) => {
-  const trialEndsAt = new Date(Date.now() + 7 * 86_400_000).toISOString();
-  await launchWithBilling(app, '/settings', { plan: 'yearly', trialEndsAt });
+  await launchWithBilling(app, '/settings', createTrialState());
   await expect(app.getButton('Turn on notifications')).toBeVisible();
   await app.captureScreen('settings-trial');
 });

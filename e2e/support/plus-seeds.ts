@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { BillingState } from '@/dev/fakeBilling';
 import type { AppDriver, LaunchOptions } from '@/e2e/support/app-driver';
 
@@ -22,10 +23,26 @@ export async function launchPaywall(
 
 /** The stored `entitlement` value of a lifetime purchase last confirmed `ageDays` ago. */
 export function createLifetimeRecord(ageDays: number) {
-  const epochMs = Date.now() - ageDays * 86_400_000;
+  const epochMs = Date.now() - ageDays * millisecondsInDay;
   return {
     entitlement: { plan: 'lifetime' },
-    allowanceMs: 7 * 86_400_000,
+    allowanceMs: 7 * millisecondsInDay,
     updatedAt: { epochMs, uptimeMs: epochMs },
   };
+}
+
+/** The stand-in's state for a 7-day trial that starts now. */
+export function createTrialState(): Partial<BillingState> {
+  return {
+    plan: 'yearly',
+    trialEndsAt: new Date(Date.now() + 7 * millisecondsInDay).toISOString(),
+  };
+}
+
+/** For each scheduled notification, the whole days until it is due. */
+export async function listNotificationDays(app: AppDriver) {
+  const scheduled: { date: string }[] = (await app.readDevState('notifications'))?.scheduled ?? [];
+  return scheduled.map(({ date }) =>
+    Math.round((Date.parse(date) - Date.now()) / millisecondsInDay),
+  );
 }

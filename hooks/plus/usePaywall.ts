@@ -56,7 +56,7 @@ export function usePaywall(): Paywall {
 
   return {
     ownedPlan: isRunning || isComplete ? planBeforePurchase : activePlan,
-    purchaseStatus,
+    purchaseStatus: purchaseStatus === 'pending' && !hasPendingPurchase ? null : purchaseStatus,
     isPurchasing: isRunning,
     buyProduct,
   };
