@@ -30,12 +30,12 @@ export interface WeightedTheme {
 }
 
 export type MoodOperator =
-  'negation' | 'excess' | 'alternative' | 'accent-prefix' | 'accent-suffix';
+  'negation' | 'excess' | 'alternative' | 'conjunction' | 'filler' | 'accent-suffix';
 
 export type MoodToken =
   | ({ readonly kind: 'theme' } & WeightedTheme)
   | { readonly kind: 'color'; readonly shades: readonly Shade[] }
-  | { readonly kind: 'modifier'; readonly tone: ToneVector }
+  | { readonly kind: 'modifier'; readonly tone: ToneVector; readonly isAccentPrefix: boolean }
   | { readonly kind: 'degree'; readonly factor: number }
   | { readonly kind: MoodOperator | 'unknown' };
 

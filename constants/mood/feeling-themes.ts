@@ -7,7 +7,7 @@ export const FEELING_THEMES: readonly MoodTheme[] = [
     accents: ['slate', 'eucalyptus', 'dusty blue', 'thyme', 'verdigris', 'pine'],
   },
   {
-    words: 'cozy snug hygge comfort comfortable comfy homey homely inviting welcoming',
+    words: 'cozy cosy snug hygge comfort comfortable comfy homey homely inviting welcoming',
     mains: ['clay', 'camel', 'terracotta', 'mocha', 'sand', 'marsala'],
     accents: ['chestnut', 'rust', 'honey', 'chocolate', 'cognac', 'oxblood', 'camel', 'plaster'],
   },
@@ -37,7 +37,7 @@ export const FEELING_THEMES: readonly MoodTheme[] = [
     accents: ['cobalt', 'fuchsia', 'lagoon', 'sunflower', 'navy'],
   },
   {
-    words: 'romantic romance love feminine pretty tender valentine wedding',
+    words: 'romantic romance feminine pretty tender valentine wedding',
     mains: ['blush', 'dusty rose', 'mauve', 'petal', 'rosewood'],
     accents: ['burgundy', 'rosewood', 'plum', 'sage', 'dusty rose'],
   },
@@ -93,7 +93,7 @@ export const FEELING_THEMES: readonly MoodTheme[] = [
   },
   {
     words: 'monochrome monochromatic blackandwhite grayscale',
-    mains: ['pure white', 'charcoal', 'silver', 'pewter'],
+    mains: ['pure white', 'soot', 'pearl', 'frost', 'charcoal'],
     accents: ['soot', 'graphite', 'pewter', 'stone'],
   },
 ];

@@ -6,6 +6,8 @@ export const TONE_BY_WORDS: Readonly<Record<string, Partial<ToneVector>>> = {
   deep: { lightness: -0.9, chroma: 0.2 },
   rich: { lightness: -0.6, chroma: 0.5 },
   light: { lightness: 1 },
+  // Outweighs the "dark" of "brighten a dark hallway".
+  'brighten lighten': { lightness: 1.8 },
   'pale delicate whisper': { lightness: 1, chroma: -0.4 },
   'soft gentle mellow': { lightness: 0.5, chroma: -0.6 },
   'muted dusty dusky faded subtle subdued smoky chalky weathered dull drab': { chroma: -1 },
@@ -14,9 +16,18 @@ export const TONE_BY_WORDS: Readonly<Record<string, Partial<ToneVector>>> = {
   'warm warmth toasty creamy': { warmth: 1 },
   'hot fiery': { warmth: 1, chroma: 0.7 },
   'cool cold chilly': { warmth: -1 },
-  // In the northern hemisphere such a room gets weak, bluish light.
-  northfacing: { warmth: 0.7, lightness: 0.5 },
+  // Such a room gets weak or bluish light, which the paint must make up for.
+  'northfacing lowlight notmuchlight nonaturallight nowindow windowless': {
+    warmth: 0.7,
+    lightness: 0.5,
+  },
   'small tiny narrow': { lightness: 0.4 },
+};
+
+/** Modifiers that also make the next color an accent. */
+export const ACCENT_TONE_BY_WORDS: typeof TONE_BY_WORDS = {
+  'popof popsof splashof': { chroma: 1 },
+  'touchof touchesof hintof hintsof': { chroma: -0.2 },
 };
 
 export const FACTOR_BY_WORDS: Readonly<Record<string, number>> = {
@@ -26,9 +37,12 @@ export const FACTOR_BY_WORDS: Readonly<Record<string, number>> = {
 
 export const WORDS_BY_OPERATOR: Readonly<Record<MoodOperator, string>> = {
   negation:
-    'no not non without avoid except nothing never neither hate dislike dont isnt anythingbut',
+    'no not non without avoid except nothing never neither hate dislike dont isnt anythingbut cantstand sickof tiredof',
   excess: 'too overly less',
   alternative: 'or nor',
-  'accent-prefix': 'popof popsof touchof touchesof hintof hintsof splashof',
+  conjunction: 'and',
+  // Unlike an unknown word, these do not end a negation: "don't want it to feel cold".
+  filler:
+    'a an the any anything so that much many more of to it be feel look want like love fan into shade',
   'accent-suffix': 'accent detail trim door sofa couch rug floor furniture hardware tile',
 };

@@ -37,14 +37,19 @@ export const ROOM_THEMES: readonly MoodTheme[] = [
     accents: ['brass', 'cognac', 'camel', 'ink'],
   },
   {
-    words: 'nursery baby',
+    words: 'nursery baby genderneutral',
     mains: ['celadon', 'blush', 'powder blue', 'cream'],
     accents: ['sage', 'peach', 'dusty blue', 'honey', 'dusty rose'],
   },
   {
-    words: 'kid child children playroom toddler teen boy girl',
+    words: 'kid child children playroom toddler boy girl',
     mains: ['sky', 'mint', 'butter', 'peach'],
     accents: ['coral', 'denim', 'sunflower', 'jade'],
+  },
+  {
+    words: 'teen teenage teenager dorm',
+    mains: ['denim', 'eucalyptus', 'dusty blue', 'thyme', 'heather'],
+    accents: ['navy', 'mustard', 'charcoal', 'clay'],
   },
   {
     words: 'hallway hall entry entryway foyer mudroom staircase',
@@ -62,3 +67,10 @@ export const ROOM_THEMES: readonly MoodTheme[] = [
     accents: ['denim', 'honey', 'graphite', 'eucalyptus'],
   },
 ];
+
+/** For a phrase that only modifies or excludes, such as "no yellow". */
+export const DEFAULT_THEME: MoodTheme = {
+  words: '',
+  mains: ['sage', 'dusty blue', 'oatmeal', 'clay', 'navy', 'forest green'],
+  accents: ['navy', 'camel', 'thyme', 'terracotta', 'charcoal'],
+};

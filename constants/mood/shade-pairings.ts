@@ -89,6 +89,8 @@ export const SHADE_PAIRINGS: Record<ShadeName, readonly ShadeName[]> = {
   lagoon: ['mustard', 'coral', 'ink', 'cognac', 'seafoam'],
   peacock: ['brass', 'raspberry', 'burnt orange', 'blush'],
   petrol: ['ocher', 'cognac', 'duck egg', 'plaster'],
+  'ocean blue': ['navy', 'camel', 'clay', 'straw'],
+  chambray: ['petrol', 'cognac', 'thyme', 'rosewood'],
   ice: ['dusty blue', 'navy', 'steel', 'heather'],
   mist: ['slate', 'eucalyptus', 'navy', 'camel'],
   'powder blue': ['navy', 'camel', 'denim', 'blush', 'sage'],
@@ -120,6 +122,6 @@ export const SHADE_PAIRINGS: Record<ShadeName, readonly ShadeName[]> = {
   bubblegum: ['emerald', 'poppy', 'aqua', 'raspberry'],
   rose: ['forest green', 'burgundy', 'brass', 'petal'],
   rosewood: ['blush', 'aubergine', 'lichen', 'brass'],
-  fuchsia: ['tangerine', 'navy', 'emerald', 'petal'],
+  fuchsia: ['navy', 'emerald', 'petal'],
   raspberry: ['peacock', 'blush', 'marigold', 'navy'],
 };

@@ -1,7 +1,12 @@
 import { COLOR_FAMILIES, COLOR_SYNONYMS } from '@/constants/mood/color-words';
 import { FEELING_THEMES } from '@/constants/mood/feeling-themes';
 import { MATERIAL_THEMES } from '@/constants/mood/material-themes';
-import { FACTOR_BY_WORDS, TONE_BY_WORDS, WORDS_BY_OPERATOR } from '@/constants/mood/modifier-words';
+import {
+  ACCENT_TONE_BY_WORDS,
+  FACTOR_BY_WORDS,
+  TONE_BY_WORDS,
+  WORDS_BY_OPERATOR,
+} from '@/constants/mood/modifier-words';
 import { PLACE_THEMES } from '@/constants/mood/place-themes';
 import { ROOM_THEMES } from '@/constants/mood/room-themes';
 import { SEASON_THEMES } from '@/constants/mood/season-themes';
@@ -32,8 +37,12 @@ export const KEYWORD_ENTRIES: readonly KeywordEntry[] = [
   ...Object.entries({ ...COLOR_FAMILIES, ...COLOR_SYNONYMS }).map(([word, names]) =>
     createEntries(word, { kind: 'color', shades: names.map(getShade) }),
   ),
-  ...Object.entries(TONE_BY_WORDS).map(([words, tone]) =>
-    createEntries(words, { kind: 'modifier', tone: { ...ZERO_TONE, ...tone } }),
+  ...Object.entries({ ...TONE_BY_WORDS, ...ACCENT_TONE_BY_WORDS }).map(([words, tone]) =>
+    createEntries(words, {
+      kind: 'modifier',
+      tone: { ...ZERO_TONE, ...tone },
+      isAccentPrefix: words in ACCENT_TONE_BY_WORDS,
+    }),
   ),
   ...Object.entries(FACTOR_BY_WORDS).map(([words, factor]) =>
     createEntries(words, { kind: 'degree', factor }),

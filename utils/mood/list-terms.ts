@@ -10,9 +10,14 @@ export interface MoodTerm {
   readonly isBoundToColor: boolean;
 }
 
-const INITIAL_SCOPE = { factor: 1, isNegated: false, isExcess: false, isAccent: false };
+interface Scope extends Pick<MoodTerm, 'factor' | 'isNegated' | 'isAccent'> {
+  /** True after "too", which negates one modifier and not the color behind it. */
+  readonly isExcess: boolean;
+}
 
-/** Applies each operator and degree word in `tokens` to the keywords in its scope. */
+const INITIAL_SCOPE: Scope = { factor: 1, isNegated: false, isExcess: false, isAccent: false };
+
+/** Applies each operator and degree word in `allTokens` to the keywords in its scope. */
 export function listTerms(allTokens: readonly MoodToken[]): MoodTerm[] {
   const tokens = allTokens.filter(
     (token, index) => !isRedundantFamily(token, allTokens[index - 1]),
@@ -21,10 +26,7 @@ export function listTerms(allTokens: readonly MoodToken[]): MoodTerm[] {
   let scope = INITIAL_SCOPE;
 
   tokens.forEach((token, index) => {
-    if (token.kind === 'degree') scope = { ...scope, factor: token.factor };
-    if (token.kind === 'negation') scope = { ...scope, isNegated: true };
-    if (token.kind === 'excess') scope = { ...scope, isNegated: true, isExcess: true };
-    if (token.kind === 'accent-prefix') scope = { ...scope, isAccent: true };
+    scope = updateScope(scope, token);
     if (token.kind !== 'theme' && token.kind !== 'color' && token.kind !== 'modifier') return;
 
     const nextKinds = tokens.slice(index + 1).map(({ kind }) => kind);
@@ -39,11 +41,32 @@ export function listTerms(allTokens: readonly MoodToken[]): MoodTerm[] {
       isBoundToColor,
     });
 
-    // The scope spans "no red, pink or orange" and "no bright red", but not "not too dark green".
-    const isScopeOpen = kindAfterRun === 'alternative' || (isBoundToColor && !scope.isExcess);
+    // The scope spans "no red, pink or orange", "no red and yellow" and "no bright red".
+    const isInList =
+      kindAfterRun === 'alternative' ||
+      (token.kind === 'color' && nextKinds[0] === 'conjunction' && nextKinds[1] === 'color');
+    const isScopeOpen = isInList || (isBoundToColor && !scope.isExcess);
     scope = isScopeOpen ? { ...scope, factor: 1 } : INITIAL_SCOPE;
   });
   return terms;
+}
+
+function updateScope(scope: Scope, token: MoodToken): Scope {
+  switch (token.kind) {
+    case 'degree':
+      return { ...scope, factor: token.factor };
+    case 'negation':
+      return { ...scope, isNegated: true };
+    case 'excess':
+      return { ...scope, isNegated: true, isExcess: true };
+    case 'modifier':
+      return { ...scope, isAccent: scope.isAccent || token.isAccentPrefix };
+    case 'unknown':
+      // It consumes the operator before it, as in "no idea, calm".
+      return INITIAL_SCOPE;
+    default:
+      return scope;
+  }
 }
 
 /** True for the "blue" of "navy blue". */

@@ -1,3 +1,4 @@
+import { DEFAULT_THEME } from '@/constants/mood/room-themes';
 import type { ShadeName } from '@/constants/mood/shades';
 import type { ColorRequest, MoodQuery, ToneVector, WeightedTheme } from '@/types/mood.types';
 import { listTerms, type MoodTerm } from '@/utils/mood/list-terms';
@@ -9,15 +10,22 @@ import { addTone, projectTone, ZERO_TONE } from '@/utils/mood/tone-vector';
 const NEGATION_FACTOR = -0.3;
 /** "Not dark" excludes the shades beyond this on the modifier's axis: below L* 43. */
 const MAX_NEGATED_PROJECTION = 0.5;
+const DEFAULT_THEME_WEIGHT = 0.3;
 
 /** Returns `null` if `phrase` has no theme, color or modifier. */
 export function parseMoodQuery(phrase: string): MoodQuery | null {
   const terms = listTerms(tokenizePhrase(phrase));
   if (terms.length === 0) return null;
+
+  const themes = terms.flatMap(listWeightedThemes);
+  const requests = collectColorRequests(terms.filter(({ isNegated }) => !isNegated));
+  const hasSubject = requests.mainColor || themes.some(({ weight }) => weight > 0);
   return {
-    themes: terms.flatMap(listWeightedThemes),
+    themes: hasSubject
+      ? themes
+      : [...themes, { theme: DEFAULT_THEME, weight: DEFAULT_THEME_WEIGHT }],
     tone: terms.reduce(addUnboundTone, ZERO_TONE),
-    ...collectColorRequests(terms.filter(({ isNegated }) => !isNegated)),
+    ...requests,
     excludedNames: new Set(terms.filter(({ isNegated }) => isNegated).flatMap(listExcludedNames)),
   };
 }

@@ -1,3 +1,4 @@
+import { NEUTRAL_SHADE_NAMES } from '@/constants/mood/palette-roles';
 import { SHADE_PAIRINGS } from '@/constants/mood/shade-pairings';
 import type { MoodQuery, Shade } from '@/types/mood.types';
 import { adjustShade } from '@/utils/mood/adjust-shade';
@@ -22,6 +23,7 @@ const WEIGHTS = {
   accentPairing: 0.15,
   contrast: 0.35,
   competition: 1.2,
+  neutral: 0.15,
   duplicate: 10,
 };
 
@@ -48,6 +50,7 @@ export function selectAccentShades(
       WEIGHTS.accentPairing * (accents.length > 0 ? scorePairing(accents[0], shade) : 0) +
       WEIGHTS.contrast * Math.min(1, lightnessGap / FULL_CONTRAST_LIGHTNESS) -
       WEIGHTS.competition * competition -
+      WEIGHTS.neutral * Number(NEUTRAL_SHADE_NAMES.includes(shade.name)) -
       WEIGHTS.duplicate *
         Number(others.some((other) => calculateSimilarity(shade, other) > MAX_SIMILARITY))
     );

@@ -8,8 +8,8 @@ import { addTone, projectTone, ZERO_TONE } from '@/utils/mood/tone-vector';
 
 const MODIFIER_WEIGHT = 0.5;
 const REPETITION_WEIGHT = 0.35;
-/** Without a theme to say otherwise, a quieter color suits a whole wall better. */
-const DEFAULT_CHROMA_WEIGHT = 0.15;
+/** The advantage of a color family's first shade over its last. */
+const TYPICALITY_WEIGHT = 0.25;
 /** The L* offsets that give a single named shade several palettes. */
 const VARIANT_OFFSETS = [0, 5, -5, 9];
 
@@ -17,14 +17,15 @@ const VARIANT_OFFSETS = [0, 5, -5, 9];
 export function selectMainShades(query: MoodQuery, count: number): Shade[] {
   const themeScores = scoreShades(query.themes, 'mains');
   const direction = addTone(query.tone, query.mainColor?.tone ?? ZERO_TONE);
-  const chromaWeight = query.themes.length === 0 ? DEFAULT_CHROMA_WEIGHT : 0;
   const candidates = listCandidates(query);
+  const getRankShare = (shade: Shade): number =>
+    query.mainColor ? candidates.indexOf(shade) / candidates.length : 0;
   const selectedShades: Shade[] = [];
 
   const getScore = (shade: Shade): number =>
     themeScores[shade.name] +
     MODIFIER_WEIGHT * projectTone(shade.tone, direction) -
-    chromaWeight * Math.abs(shade.tone.chroma) -
+    TYPICALITY_WEIGHT * getRankShare(shade) -
     REPETITION_WEIGHT *
       Math.max(0, ...selectedShades.map((other) => calculateSimilarity(shade, other)));
 

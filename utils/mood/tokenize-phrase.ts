@@ -4,7 +4,8 @@ import { listSpellings } from '@/utils/catalog/search/list-spellings';
 import { normalizeSearchText } from '@/utils/catalog/search/normalize-search-text';
 import { KEYWORD_ENTRIES } from '@/utils/mood/keyword-table';
 
-const MAX_PHRASE_LENGTH = 300;
+/** Twice what the search field accepts. */
+const MAX_PHRASE_LENGTH = 200;
 const MAX_KEYWORD_WORD_COUNT = 3;
 /** A shorter word is too often one edit from an unrelated keyword, as "better" is from "butter". */
 const MIN_TYPO_LENGTH = 7;

@@ -1,0 +1,60 @@
+import { parseMoodQuery } from '@/utils/mood/parse-mood-query';
+
+describe('parseMoodQuery', () => {
+  it.each([
+    'no yellow',
+    'without yellows',
+    'I don’t like yellow',
+    'anything but yellow',
+    'no bright yellow',
+    'no red, yellow or orange',
+    'no red or yellow',
+    'I hate red and yellow',
+    'can’t stand yellow',
+  ])('excludes yellow for %j', (phrase) => {
+    const actual = parseMoodQuery(phrase)!;
+
+    expect(actual.excludedNames).toContain('sunflower');
+    expect(actual.mainColor).toBeUndefined();
+  });
+
+  it.each([
+    'no yellow, sage',
+    'not too dark sage',
+    'sage, no pink',
+    'brass accents on sage',
+    'a pop of red on sage',
+    'not sure, maybe sage',
+  ])('makes sage the main color of %j', (phrase) => {
+    expect(parseMoodQuery(phrase)!.mainColor!.shades).toMatchObject([{ name: 'sage' }]);
+  });
+
+  it.each(['brighten a dark hallway', 'no natural light', 'a basement with no windows'])(
+    'asks for lighter colors for %j',
+    (phrase) => {
+      expect(parseMoodQuery(phrase)!.tone.lightness).toBeGreaterThan(0);
+    },
+  );
+
+  it('binds a modifier to the color that follows it', () => {
+    const actual = parseMoodQuery('dark green and light pink');
+
+    expect(actual).toMatchObject({
+      tone: { lightness: 0 },
+      mainColor: { tone: { lightness: -1 } },
+      accentColors: [{ tone: { lightness: 1 } }],
+    });
+  });
+
+  it('excludes one shade without its family', () => {
+    expect([...parseMoodQuery('blue but not navy blue')!.excludedNames]).toEqual(['navy']);
+  });
+
+  it('halves a modifier after "slightly"', () => {
+    expect(parseMoodQuery('slightly warm')!.tone.warmth).toBe(0.5);
+  });
+
+  it('weights a room below a mood', () => {
+    expect(parseMoodQuery('calm kitchen')!.themes).toMatchObject([{ weight: 1 }, { weight: 0.35 }]);
+  });
+});
