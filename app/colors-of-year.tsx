@@ -1,0 +1,1 @@
+export { ColorsOfYearScreen as default } from '@/components/Discover/ColorsOfYearScreen';
