@@ -8,6 +8,7 @@ import { COLORS, SPACING } from '@/constants/design';
 
 export interface ListRowProps {
   readonly title: string;
+  readonly titleVariant?: 'bodyStrong' | 'headline';
   readonly subtitle?: string;
   readonly icon?: IconName;
   readonly leading?: ReactNode;
@@ -22,6 +23,7 @@ export interface ListRowProps {
 
 export function ListRow({
   title,
+  titleVariant = 'bodyStrong',
   subtitle,
   icon,
   leading,
@@ -37,7 +39,7 @@ export function ListRow({
       {leading}
       <View style={styles.text}>
         <AppText
-          variant="bodyStrong"
+          variant={titleVariant}
           color={isDestructive ? COLORS.danger : COLORS.text}
           numberOfLines={2}
         >
