@@ -36,6 +36,7 @@ export async function buildServer({
   const server = Fastify({
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
+    return503OnClosing: false,
     trustProxy: trustedProxies,
     logger: { ...logger, serializers: LOG_SERIALIZERS },
     // A URL that the router cannot decode names no resource.

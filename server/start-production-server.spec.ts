@@ -108,6 +108,12 @@ describe('the production entry', () => {
     });
   });
 
+  it.each(['', 'localhost'])('refuses to start with TRUSTED_PROXIES %j', async (value) => {
+    const actual = await spawnEntry(context, ['server/main.ts'], { TRUSTED_PROXIES: value }).exit;
+
+    expect(actual).toEqual({ exitCode: 1, output: expect.stringContaining('TRUSTED_PROXIES') });
+  });
+
   it('imports no stand-in', async () => {
     const { metafile } = await build({
       entryPoints: ['server/main.ts'],

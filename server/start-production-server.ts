@@ -7,6 +7,11 @@ import { databaseUrlSchema, parseEnvironment, portSchema } from '@/server/parse-
 import { createStripeProcessor } from '@/server/payments/create-stripe-processor';
 import { runServer } from '@/server/run-server';
 
+const proxyAddressSchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
+  'accepts only IP addresses, CIDR ranges, loopback, linklocal and uniquelocal',
+);
+
 const environmentSchema = z.object({
   DATABASE_URL: databaseUrlSchema,
   HOST: z.string().default('0.0.0.0'),
@@ -20,7 +25,8 @@ const environmentSchema = z.object({
   // a trusted range without a proxy would let clients forge their address.
   TRUSTED_PROXIES: z
     .string('must list the addresses of the reverse proxies, or be "none"')
-    .transform((text) => (text === 'none' ? [] : text.split(/[\s,]+/).filter(Boolean))),
+    .transform((text) => (text === 'none' ? [] : text.split(/[\s,]+/).filter(Boolean)))
+    .pipe(z.array(proxyAddressSchema)),
 });
 
 export async function startProductionServer(clientConfig?: Stripe.StripeConfig): Promise<void> {
