@@ -11,6 +11,8 @@ import type { Scan } from '@/types/scan.types';
 import { formatColorSubtitle } from '@/utils/catalog/format-color-subtitle';
 import { describeDeltaE, formatDeltaE } from '@/utils/color/describe-delta-e';
 
+const MAX_SHORT_NAME_LENGTH = 18;
+
 interface MatchSummaryProps extends PropsWithChildren {
   readonly scan: Scan;
   readonly match: ColorMatch;
@@ -27,7 +29,11 @@ export function MatchSummary({
       <SwatchPair scanHex={scan.hex} matchHex={color.hex} />
       <View style={styles.details}>
         <View>
-          <AppText role="heading" variant="display">
+          <AppText
+            role="heading"
+            variant="display"
+            style={color.name.length > MAX_SHORT_NAME_LENGTH && styles.longName}
+          >
             {color.name}
           </AppText>
           <View style={styles.subtitleRow}>
@@ -51,6 +57,7 @@ export function MatchSummary({
 
 const styles = StyleSheet.create({
   details: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: 14 },
+  longName: { fontSize: 24, lineHeight: 30 },
   subtitleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

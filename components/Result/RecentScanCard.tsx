@@ -49,7 +49,7 @@ export function RecentScanCard({ scan }: { readonly scan: Scan }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
-  swatch: { width: '26%' },
+  swatch: { width: 60 },
   details: { flex: 1, gap: SPACING.sm },
   text: { paddingRight: 28 },
   deleteButton: {

@@ -48,6 +48,11 @@ export function ScanResult({ scan }: { readonly scan: Scan }): ReactNode {
       }
     >
       <ScreenScrollView>
+        <Card>
+          <MatchSummary scan={scan} match={match}>
+            <ReadingQualityRow scan={scan} />
+          </MatchSummary>
+        </Card>
         {scan.method === 'ambient' && (
           <Notice
             tone="warning"
@@ -55,11 +60,6 @@ export function ScanResult({ scan }: { readonly scan: Scan }): ReactNode {
             message={`This is only an estimate, because the light was too ${scan.lightState}. The real color may differ.`}
           />
         )}
-        <Card>
-          <MatchSummary scan={scan} match={match}>
-            <ReadingQualityRow scan={scan} />
-          </MatchSummary>
-        </Card>
         <SwatchNotice />
         {isRough && paintActions}
         <ClosestPaints scan={scan} />

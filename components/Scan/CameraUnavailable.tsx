@@ -16,8 +16,7 @@ const TEXT_BY_REASON = {
   },
   unsupported: {
     title: 'This camera can’t measure color',
-    message:
-      'It hides how it adjusts pictures, so a match would be a guess. No scan was used. You can still find a paint by name or code.',
+    message: 'It hides how it adjusts pictures, so a match would be a guess. No scan was used.',
     actionLabel: 'Check again',
   },
 } as const;

@@ -41,7 +41,8 @@ export function CaptureStep({ reticle }: { readonly reticle: Rect }): ReactNode 
           />
         </>
       }
-      aboveReticle={<LightChip />}
+      // The key clears the last light state when the camera stops.
+      aboveReticle={<LightChip key={session.cameraStatus} />}
     >
       {isCalibrationNext ? <Touchable onPress={startCalibration}>{panel}</Touchable> : panel}
       <ShutterRow

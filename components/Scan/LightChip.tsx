@@ -11,13 +11,14 @@ import { useScanSessionStore } from '@/store/scan-session-store';
 export function LightChip(): ReactNode {
   const meteredState = useLightMeter();
   const prompt = useScanSessionStore((session) => session.prompt);
+  const isRefused = prompt?.status === 'light-refused';
   // A capture's check has more evidence than the meter, so it takes precedence.
-  const lightState = prompt?.status === 'light-refused' ? prompt.lightState : meteredState;
+  const lightState = isRefused ? prompt.lightState : meteredState;
   const light = lightState && LIGHT_LABELS[lightState];
   useAnnouncement(light && `${light.label}. ${light.coaching}.`);
 
   return (
-    <View accessible role="status" style={styles.meter}>
+    <View accessible role="status" style={[styles.meter, isRefused && styles.aboveSheet]}>
       <View style={styles.chip}>
         {light ? (
           <Icon
@@ -32,17 +33,20 @@ export function LightChip(): ReactNode {
           {light?.label ?? 'Checking the light'}
         </OverlayText>
       </View>
-      <View style={styles.coaching}>
-        <OverlayText variant="caption" isCentered>
-          {light?.coaching ?? 'Point the camera at the wall'}
-        </OverlayText>
-      </View>
+      {!isRefused && (
+        <View style={styles.coaching}>
+          <OverlayText variant="caption" isCentered>
+            {light?.coaching ?? 'Point the camera at the wall'}
+          </OverlayText>
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   meter: { alignItems: 'center', gap: SPACING.sm },
+  aboveSheet: { flex: 1, justifyContent: 'center' },
   chip: {
     minHeight: 38,
     flexDirection: 'row',

@@ -8,6 +8,7 @@ import { COLORS, MIN_TARGET_PT, RADII } from '@/constants/design';
 
 interface OverlayPillProps {
   readonly label: string;
+  readonly accessibilityLabel?: string;
   readonly icon?: IconName;
   readonly isHighlighted?: boolean;
   readonly onPress?: () => void;
@@ -15,6 +16,7 @@ interface OverlayPillProps {
 
 export function OverlayPill({
   label,
+  accessibilityLabel = label,
   icon,
   isHighlighted = false,
   onPress,
@@ -30,7 +32,7 @@ export function OverlayPill({
   );
   if (!onPress) return pill;
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.target}>
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.target}>
       {pill}
     </Touchable>
   );

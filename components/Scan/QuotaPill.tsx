@@ -8,8 +8,16 @@ import { formatCount } from '@/utils/text/format-count';
 
 export function QuotaPill({ access }: { readonly access: ScanAccess }): ReactNode {
   const { freeScansLeft } = useStoredValue(scanQuotaStore);
-  if (access === 'retake')
-    return <OverlayPill icon="close" label="Cancel retake" onPress={cancelRetake} />;
+  if (access === 'retake') {
+    return (
+      <OverlayPill
+        icon="close"
+        label="Free retake"
+        accessibilityLabel="Cancel free retake"
+        onPress={cancelRetake}
+      />
+    );
+  }
   if (access === 'plus') return <OverlayPill icon="infinite" label="Unlimited scans" />;
   return <OverlayPill label={`${formatCount(freeScansLeft, 'free scan')} left`} />;
 }

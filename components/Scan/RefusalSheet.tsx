@@ -20,7 +20,7 @@ const REFUSAL_TEXT = {
   warm: {
     title: 'This light is too warm',
     message:
-      'Lamp light makes paint look more yellow than it is, so the match would be wrong. Turn off lamps and let daylight in.',
+      'Lamp light makes paint look more yellow than it is. Turn off lamps and let daylight in.',
   },
   dim: {
     title: 'This light is too dim',
@@ -28,9 +28,8 @@ const REFUSAL_TEXT = {
       'In low light paint looks darker and grayer than it is. Open the curtains or try a brighter part of the wall.',
   },
   shadow: {
-    title: 'A shadow is in the way',
-    message:
-      'Part of the square is darker than the rest, so the match would be wrong. Step aside or try an evenly lit spot.',
+    title: 'There’s a shadow here',
+    message: 'Part of the square is darker than the rest. Step aside or try an evenly lit spot.',
   },
 } as const;
 
@@ -59,7 +58,7 @@ export function RefusalSheet({ refusal }: { readonly refusal: LightRefusal }): R
       {hasTorch && (
         <Notice
           icon="phone-portrait-outline"
-          message={`For flash, aim from about ${distance}, tilted a little.`}
+          message={`Flash from ${distance} away, tilted a little.`}
         />
       )}
       <View style={styles.actions}>

@@ -1,12 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLORS, MIN_TARGET_PT, SPACING } from '@/constants/design';
-import { OUTLINE_SHADOW } from '@/constants/scan-colors';
+import { Reticle } from '@/components/Scan/Reticle';
+import { MIN_TARGET_PT, SPACING } from '@/constants/design';
 import { useTabBarLayout } from '@/hooks/useTabBarLayout';
 import type { Rect } from '@/types/image.types';
 
-const CORNER_RADIUS_RATIO = 0.2;
 /** With less than this between the reticle and the screen's edge, the controls move closer together. */
 const MIN_REGULAR_MARGIN_PT = 320;
 
@@ -17,7 +16,7 @@ interface ViewfinderLayoutProps extends PropsWithChildren {
   readonly isSurroundDimmed?: boolean;
 }
 
-/** Draws `reticle` exactly where the camera samples. `children` sit between it and the tab bar. */
+/** Arranges a step's controls around `reticle`. `children` sit between it and the tab bar. */
 export function ViewfinderLayout({
   reticle,
   header,
@@ -27,18 +26,12 @@ export function ViewfinderLayout({
 }: ViewfinderLayoutProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { clearance } = useTabBarLayout();
-  const { x, y, width, height } = reticle;
+  const { y, height } = reticle;
   const gap = y < MIN_REGULAR_MARGIN_PT ? 10 : SPACING.xl;
-  const boxShadow = isSurroundDimmed ? `0 0 0 ${x + y}px ${COLORS.overlay}` : OUTLINE_SHADOW;
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      <View
-        style={[
-          styles.reticle,
-          { left: x, top: y, width, height, borderRadius: CORNER_RADIUS_RATIO * width, boxShadow },
-        ]}
-      />
+      <Reticle rect={reticle} isSurroundDimmed={isSurroundDimmed} />
       <View
         style={[
           styles.region,
@@ -62,7 +55,6 @@ export function ViewfinderLayout({
 }
 
 const styles = StyleSheet.create({
-  reticle: { position: 'absolute', borderWidth: 3, borderColor: COLORS.onDark },
   region: { paddingHorizontal: SPACING.lg },
   header: {
     minHeight: MIN_TARGET_PT,

@@ -5,8 +5,6 @@ import { AppText } from '@/components/Text/AppText';
 import { COLORS, RADII, SPACING } from '@/constants/design';
 import { clampValue } from '@/utils/math/clamp-value';
 
-/** A scroll offset within this share of a page counts as resting on that page. */
-const SNAP_TOLERANCE = 0.01;
 /** Large text scrolls once it needs more than this share of the height. */
 const MAX_TEXT_HEIGHT_SHARE = 0.7;
 const MIN_TEXT_HEIGHT_SHARE = 0.34;
@@ -26,6 +24,7 @@ interface CardPagerProps {
 /** Swipeable cards. Their text slides over one white panel, which is as tall as the longest text. */
 export function CardPager({ cards, cardIndex, onCardIndexChange }: CardPagerProps): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
+  const visibleIndexRef = useRef(cardIndex);
   const isMotionReduced = useReducedMotion();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const [textHeight, setTextHeight] = useState(0);
@@ -36,12 +35,16 @@ export function CardPager({ cards, cardIndex, onCardIndexChange }: CardPagerProp
   );
 
   useEffect(() => {
+    // After a swipe the card is already in view, and scrolling would interrupt the gesture.
+    if (cardIndex === visibleIndexRef.current) return;
     scrollRef.current?.scrollTo({ x: cardIndex * width, animated: !isMotionReduced });
   }, [cardIndex, isMotionReduced, width]);
 
   const handleScroll = (offset: number): void => {
-    const nearestIndex = Math.round(offset / width);
-    if (Math.abs(offset / width - nearestIndex) < SNAP_TOLERANCE) onCardIndexChange(nearestIndex);
+    const nearestIndex = clampValue(Math.round(offset / width), 0, cards.length - 1);
+    if (nearestIndex === visibleIndexRef.current) return;
+    visibleIndexRef.current = nearestIndex;
+    onCardIndexChange(nearestIndex);
   };
 
   return (

@@ -24,7 +24,7 @@ const INTRO_CARDS: readonly WalkthroughCard[] = [
   },
   {
     Illustration: FlashIllustration,
-    title: 'No daylight? Verify with flash',
+    title: 'No daylight?\nVerify with flash',
     message:
       'Your phone’s flash is a light we know. With a sheet of white paper, it gives a steady reading at any hour.',
   },

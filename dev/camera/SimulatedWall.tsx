@@ -1,11 +1,12 @@
 import type { CSSProperties, ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { SimulatedScene } from '@/dev/camera/simulate-frame';
 import type { Rect } from '@/types/image.types';
 import { chooseTextColor } from '@/utils/color/choose-text-color';
 
 const LIGHT_TINTS = { daylight: '#FFFFFF', bulb: '#FFCF8A', dim: '#4A4744', shadow: '#FFFFFF' };
-const PAPER_OFFSETS = { full: '0%', half: '-50%', none: '-160%' };
-const PAPER_SIDE_RATIO = 1.7;
+const PAPER_OFFSETS = { full: '0%', half: '-50%', none: '-180%' };
+const PAPER_SIDE_RATIO = 1.45;
 const FALLOFF = 'linear-gradient(160deg, #FFFFFF26, #FFFFFF00 45%, #00000000 55%, #00000021)';
 const FILL: CSSProperties = { position: 'absolute', inset: 0 };
 
@@ -17,6 +18,7 @@ interface SimulatedWallProps {
 
 /** A picture of `scene` for the developer. The app reads `simulateFrame`, never these pixels. */
 export function SimulatedWall({ scene, reticle, isTorchOn }: SimulatedWallProps): ReactNode {
+  const isMotionReduced = useReducedMotion();
   const centerX = reticle.x + reticle.width / 2;
   const centerY = reticle.y + reticle.height / 2;
   const paperSide = PAPER_SIDE_RATIO * reticle.width;
@@ -33,10 +35,10 @@ export function SimulatedWall({ scene, reticle, isTorchOn }: SimulatedWallProps)
           width: paperSide,
           height: 0.86 * paperSide,
           borderRadius: 2,
-          background: `${createNoise(0.9, 0.06)}, linear-gradient(150deg, #F7F7F5, #E9E9E7)`,
+          background: `${createNoise(0.9, 0.03)}, linear-gradient(150deg, #F7F7F5, #E9E9E7)`,
           boxShadow: '2px 3px 0 #D9D9D6, 3px 6px 10px #00000047',
           transform: `translateX(${PAPER_OFFSETS[scene.paper]}) rotate(-3deg)`,
-          transition: 'transform 280ms ease-out',
+          transition: isMotionReduced ? 'none' : 'transform 280ms ease-out',
         }}
       />
       <div
@@ -61,12 +63,12 @@ export function SimulatedWall({ scene, reticle, isTorchOn }: SimulatedWallProps)
 }
 
 function getTexture({ surface, paintHex }: SimulatedScene, { x, y, width }: Rect): string {
-  const rollerGrain = createNoise(0.55, 0.13);
+  const rollerGrain = createNoise(0.55, 0.06);
   switch (surface) {
     case 'smooth':
       return rollerGrain;
     case 'plaster':
-      return `${createNoise(0.08, 0.42)}, ${rollerGrain}`;
+      return `${createNoise(0.11, 0.17)}, ${rollerGrain}`;
     case 'fabric':
       return `repeating-conic-gradient(#FFFFFF1F 0 25%, #0000001F 0 50%) 0 0 / 7px 7px, ${rollerGrain}`;
     case 'scuffed':

@@ -19,7 +19,7 @@ export interface CameraSettings extends Omit<SimulatedScene, 'paper'> {
 }
 
 export const useCameraSettings = createDevStore<CameraSettings>('camera', {
-  paintHex: '#95A08F',
+  paintHex: '#959E8F',
   light: 'daylight',
   distanceCm: 20,
   surface: 'smooth',

@@ -35,7 +35,7 @@ export function CameraControls(): ReactNode {
         name="paintHex"
         label="Paint"
         options={{
-          Sage: '#95A08F',
+          Sage: '#959E8F',
           White: '#EDEAE0',
           Greige: '#D1CBC1',
           Terracotta: '#AC6B53',

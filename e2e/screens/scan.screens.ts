@@ -1,5 +1,5 @@
 import { expect, test } from '@/e2e/support/fixtures';
-import { calibrateWithPaper, launchScan } from '@/e2e/support/scan-seeds';
+import { launchScan } from '@/e2e/support/scan-seeds';
 
 test('walkthrough', async ({ app }) => {
   await app.launch({ isFreshInstall: true, dev: { camera: { promptAnswer: 'denied' } } });
@@ -66,6 +66,18 @@ test('coaching', async ({ app }) => {
   await app.tapButton('Read the paper');
   await expect(app.getButton('Aim again')).toBeInViewport();
   await app.captureScreen('scan-paper-rejected');
+});
+
+test('retake', async ({ app }) => {
+  await launchScan(app, { paintHex: '#AC6B53' });
+  await app.tapButton('Capture');
+  await app.tapButton('Scan without it');
+  await app.tapButton('Retake with white paper');
+  await app.tapButton('Read the paper');
+  await expect(app.getText('Good light')).toBeVisible();
+  await app.setDevControls({ Light: 'Shadow' });
+  await expect(app.getText('Step aside')).toBeVisible();
+  await app.captureScreen('scan-retake-shadow');
 });
 
 test('no free scans, on a white wall', async ({ app }) => {

@@ -3,7 +3,7 @@ import { runCaptureTask } from '@/hooks/scan/run-capture-task';
 import { showPrompt } from '@/hooks/scan/show-prompt';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
-import { useScanSessionStore } from '@/store/scan-session-store';
+import { discardCalibration, useScanSessionStore } from '@/store/scan-session-store';
 import { torchCalibrationStore } from '@/store/torch-calibration-store';
 import type { AmbientCalibration } from '@/types/measurement.types';
 import { calibrateCard } from '@/utils/measurement/calibrate-card';
@@ -17,6 +17,7 @@ export function useCalibrateCard(): () => Promise<void> {
     runCaptureTask(services, 'calibrating', async (frames) => {
       const result = calibrateCard(frames);
       if (result.status === 'rejected') {
+        discardCalibration();
         showPrompt({ status: 'needs-coaching', reason: `card-${result.reason}` }, services.haptics);
         return;
       }

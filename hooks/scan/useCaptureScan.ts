@@ -65,8 +65,11 @@ export function useCaptureScan(): ScanActions {
 
   const captureScan: ScanActions['captureScan'] = async (method) => {
     if (getSession().task) return;
-    if (getScanAccess() === 'locked') return openPaywall(method);
+    const access = getScanAccess();
+    if (access === 'locked') return openPaywall(method);
     expireCalibration();
+    if (access === 'retake' && !getSession().calibration) return startCalibration();
+
     const calibrations = {
       ambientCalibration: getSession().calibration?.ambientCalibration ?? null,
       torchCalibration: torchCalibrationStore.getValue(),

@@ -1,0 +1,78 @@
+import { createCalibrations, createFrames } from '@/test/create-scene';
+import { evaluateCapture } from '@/utils/scan/evaluate-capture';
+
+const NO_CALIBRATIONS = { ambientCalibration: null, torchCalibration: null };
+
+it.each(['smooth', 'fabric', 'plaster', 'scuffed'] as const)(
+  'accepts a calibrated %s surface in good light',
+  (surface) => {
+    const actual = evaluateCapture(createFrames({ surface }), 'standard', createCalibrations());
+
+    expect(actual).toMatchObject({
+      status: 'accepted',
+      reading: { method: 'standard', isCalibrated: true },
+    });
+  },
+);
+
+it('holds back an uncalibrated reading in good light', () => {
+  const actual = evaluateCapture(createFrames(), 'standard', NO_CALIBRATIONS);
+
+  expect(actual.status).toBe('uncalibrated');
+});
+
+it.each([
+  ['bulb', 'warm', { method: 'ambient' }],
+  ['dim', 'dim', { method: 'ambient' }],
+  ['shadow', 'shadow', null],
+] as const)(
+  'refuses the %s scene as %s, with the ambient reading %j',
+  (light, lightState, ambientReading) => {
+    const actual = evaluateCapture(createFrames({ light }), 'standard', NO_CALIBRATIONS);
+
+    expect(actual).toMatchObject({ status: 'light-refused', lightState, ambientReading });
+  },
+);
+
+it.each(['daylight', 'bulb'] as const)(
+  'reports a pattern in the %s scene before the light',
+  (light) => {
+    const actual = evaluateCapture(
+      createFrames({ light, surface: 'patterned' }),
+      'standard',
+      NO_CALIBRATIONS,
+    );
+
+    expect(actual).toEqual({ status: 'needs-coaching', reason: 'pattern' });
+  },
+);
+
+it.each([
+  ['too-far', { distanceCm: 160 }],
+  ['move-closer', { distanceCm: 70 }],
+  ['hold-still', { isShaky: true }],
+])('coaches %s for flash with %j', (reason, scene) => {
+  const actual = evaluateCapture(
+    createFrames({ light: 'bulb', ...scene }),
+    'flash',
+    NO_CALIBRATIONS,
+  );
+
+  expect(actual).toEqual({ status: 'needs-coaching', reason });
+});
+
+it.each(['standard', 'flash'] as const)('questions a %s capture of the card itself', (method) => {
+  const actual = evaluateCapture(createFrames({ paper: 'full' }), method, createCalibrations());
+
+  expect(actual.status).toBe('resembles-card');
+});
+
+it('accepts an off-white wall without a question', () => {
+  const actual = evaluateCapture(
+    createFrames({ paintHex: '#EDEAE0' }),
+    'standard',
+    createCalibrations(),
+  );
+
+  expect(actual.status).toBe('accepted');
+});
