@@ -18,7 +18,7 @@ export function RemindersLink({
   const next = sortByDueDate(reminders).at(0);
   const upcomingText = next
     ? `Next on ${formatDueDate(next.dueDate)}`
-    : 'Reorder before a can dries out';
+    : 'Reorder before it dries out';
   return (
     <ListRow
       icon="alarm-outline"

@@ -48,10 +48,11 @@ export function RoomScanReview({
           <Notice
             tone="accent"
             icon="create-outline"
-            title="Tap any size to correct it"
-            message="Mirrors and glass can fool the sensor. Remove walls that you won’t paint."
+            title="Tap a row below to correct it"
+            message="Mirrors and glass can fool the sensor. If you remove a wall, remove its doors and windows too."
           />
         </RoomEditor>
+        <Notice message="The drawing shows the size of each door and window, not where it is." />
       </ScreenScrollView>
       {isNaming && (
         <RoomNameSheet

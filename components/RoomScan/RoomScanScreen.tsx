@@ -16,34 +16,34 @@ export function RoomScanScreen(): ReactNode {
   const [isManualEntryOpen, setIsManualEntryOpen] = useState(!isSupported);
   if (state.status === 'measured') return <RoomScanReview scannedGeometry={state.geometry} />;
 
-  const footer = (
-    <>
-      {isSupported && (
-        <Button
-          label={state.status === 'failed' ? 'Scan again' : 'Start scan'}
-          icon="scan-outline"
-          isLoading={isScanning}
-          onPress={startScan}
-        />
-      )}
-      <Button
-        label="Enter measurements"
-        variant={isSupported ? 'plain' : 'primary'}
-        isDisabled={isScanning}
-        onPress={() => setIsManualEntryOpen(true)}
-      />
-    </>
+  const manualEntryButton = (
+    <Button
+      label="Enter measurements"
+      variant={isSupported ? 'secondary' : 'primary'}
+      isDisabled={isScanning}
+      onPress={() => setIsManualEntryOpen(true)}
+    />
+  );
+  const scanButton = (
+    <Button
+      label={state.status === 'failed' ? 'Scan again' : 'Start scan'}
+      icon="scan-outline"
+      isLoading={isScanning}
+      onPress={startScan}
+    />
   );
 
   return (
-    <DetailScreen title="Room scan" footer={footer}>
+    <DetailScreen title="Room scan" footer={isSupported ? scanButton : manualEntryButton}>
       <ScreenScrollView>
         {state.status === 'cancelled' && (
           <Notice tone="neutral" message="Scan canceled. Nothing was saved." />
         )}
         {(state.status === 'idle' || state.status === 'cancelled') && <RoomScanGuide />}
         {state.status === 'failed' && <RoomScanFailureState reason={state.reason} />}
-        {!isSupported && (
+        {isSupported ? (
+          manualEntryButton
+        ) : (
           <EmptyState
             icon="create-outline"
             title="This phone can’t scan rooms"

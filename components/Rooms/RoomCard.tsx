@@ -4,7 +4,7 @@ import { Touchable } from '@/components/Button/Touchable';
 import { Card } from '@/components/Card/Card';
 import { ListRow } from '@/components/List/ListRow';
 import { WallDiagram } from '@/components/Rooms/WallDiagram';
-import { SPACING } from '@/constants/design';
+import { COLORS, SPACING } from '@/constants/design';
 import { openRoomScreen } from '@/hooks/rooms/open-room-screen';
 import { usePaint } from '@/hooks/rooms/usePaint';
 import { useUnitSystem } from '@/hooks/useUnitSystem';
@@ -29,5 +29,10 @@ export function RoomCard({ room }: { readonly room: Room }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  diagram: { padding: 14, paddingBottom: SPACING.xs },
+  diagram: {
+    paddingTop: SPACING.lg,
+    paddingHorizontal: 14,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: COLORS.border,
+  },
 });

@@ -40,7 +40,7 @@ export function RoomsScreen(): ReactNode {
           <EmptyState
             icon="cube-outline"
             title="Buy the right amount"
-            message="Add a room’s walls, doors and windows to see how much paint it needs."
+            message="Measure a room to see how much paint it needs."
           >
             <Button label="Add a room" icon="add" onPress={addRoom} />
           </EmptyState>

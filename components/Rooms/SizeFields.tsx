@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import {
   Platform,
   StyleSheet,
@@ -8,6 +8,7 @@ import {
   type TextInputProps,
 } from 'react-native';
 import { FormTextField } from '@/components/Form/FormTextField';
+import type { TextFieldProps } from '@/components/Form/TextField';
 import { SPACING } from '@/constants/design';
 import type { SurfaceSize } from '@/types/room.types';
 import type { UnitSystem } from '@/types/settings.types';
@@ -24,7 +25,6 @@ const LENGTH_INPUT_PROPS: TextInputProps = {
   autoCapitalize: 'none',
   autoComplete: 'off',
   autoCorrect: false,
-  selectTextOnFocus: true,
   submitBehavior: 'submit',
 };
 
@@ -44,20 +44,26 @@ export function SizeFields({
   hasAutoFocus = false,
   onSubmit,
 }: SizeFieldsProps): ReactNode {
-  const [width, height] = useWatch({ control: form.control, name: ['width', 'height'] });
-  const describeText = (text: string): string => {
+  const values = useWatch({ control: form.control });
+  const { dirtyFields } = useFormState({ control: form.control });
+  const getFieldProps = (text = '', isDirty = false): Omit<TextFieldProps, 'label'> => {
     const lengthM = parseLength(text, unitSystem);
-    return lengthM === null ? EXAMPLE_HINTS[unitSystem] : `= ${formatLength(lengthM, unitSystem)}`;
+    return {
+      ...LENGTH_INPUT_PROPS,
+      hint: lengthM === null ? EXAMPLE_HINTS[unitSystem] : `= ${formatLength(lengthM, unitSystem)}`,
+      // Typing replaces a prefilled size, but continues the user's own text, as when adding a unit.
+      selectTextOnFocus: text !== '' && !isDirty,
+    };
   };
   return (
     <View style={styles.row}>
       <View style={styles.cell}>
         <FormTextField
-          {...LENGTH_INPUT_PROPS}
+          {...getFieldProps(values.width, dirtyFields.width)}
           control={form.control}
           name="width"
           label="Width"
-          hint={describeText(width)}
+
           autoFocus={hasAutoFocus}
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus('height')}
@@ -65,11 +71,11 @@ export function SizeFields({
       </View>
       <View style={styles.cell}>
         <FormTextField
-          {...LENGTH_INPUT_PROPS}
+          {...getFieldProps(values.height, dirtyFields.height)}
           control={form.control}
           name="height"
           label="Height"
-          hint={describeText(height)}
+
           enterKeyHint="done"
           onSubmitEditing={() => onSubmit()}
         />

@@ -11,7 +11,7 @@ import { layOutWalls } from '@/utils/rooms/lay-out-walls';
 import { positionOpenings } from '@/utils/rooms/position-openings';
 
 const FULL_FRAME = { maxHeightPt: 240, maxWallHeightPt: 140, gapPt: 6, labelHeightPt: 24 };
-const COMPACT_FRAME = { maxHeightPt: 64, maxWallHeightPt: 64, gapPt: 3, labelHeightPt: 0 };
+const COMPACT_FRAME = { maxHeightPt: 76, maxWallHeightPt: 76, gapPt: 3, labelHeightPt: 0 };
 /** An upper bound on the mean width of a label's characters. A wall that is too narrow has no label. */
 const LABEL_CHARACTER_WIDTH_PT = 7.5;
 
@@ -75,7 +75,7 @@ export function WallDiagram({
 }
 
 const styles = StyleSheet.create({
-  diagram: { minHeight: COMPACT_FRAME.maxHeightPt, justifyContent: 'center' },
+  diagram: { minHeight: COMPACT_FRAME.maxHeightPt, justifyContent: 'flex-end' },
   row: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center' },
   label: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });

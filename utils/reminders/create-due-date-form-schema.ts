@@ -27,7 +27,7 @@ export function createDueDateFormSchema(
     dueDate: reminderSchema.shape.dueDate
       .refine(
         (dueDate) => getDueTime(dueDate) >= getDueTimeRange(getNow()).minimumDate,
-        '9 AM on that date has passed. Choose a later date.',
+        'It’s too late for that date. Choose a later one.',
       )
       .refine(
         (dueDate) => getDueTime(dueDate) <= getDueTimeRange(getNow()).maximumDate,

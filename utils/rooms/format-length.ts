@@ -13,9 +13,11 @@ export function formatLength(lengthM: number, unitSystem: UnitSystem): string {
   const totalEighths = Math.round((lengthM / METERS_PER_INCH) * EIGHTHS_PER_INCH);
   const totalInches = Math.floor(totalEighths / EIGHTHS_PER_INCH);
   const feet = Math.floor(totalInches / INCHES_PER_FOOT);
-  const inchText = `${totalInches % INCHES_PER_FOOT || ''}${EIGHTH_GLYPHS[totalEighths % EIGHTHS_PER_INCH]}`;
-  if (inchText === '') return `${feet}′`;
-  return feet === 0 ? `${inchText}″` : `${feet}′ ${inchText}″`;
+  const inches = totalInches % INCHES_PER_FOOT;
+  const fraction = EIGHTH_GLYPHS[totalEighths % EIGHTHS_PER_INCH];
+  if (inches === 0 && fraction === '') return `${feet}′`;
+  // Plans write 16′ 0½″, since 16′ ½″ is easily misread as 16½.
+  return feet === 0 ? `${inches || ''}${fraction}″` : `${feet}′ ${inches}${fraction}″`;
 }
 
 /** Returns "4 × 2.5 m" or "12′ 6″ × 8′". */

@@ -1,6 +1,8 @@
 import type { SurfaceSize } from '@/types/room.types';
 
 const SCALE_STEP_RATIO = 0.99;
+/** The drawing shrinks by up to a fifth if that saves a row. */
+const MIN_ROW_SAVING_RATIO = 0.8;
 /** Ends the search for a frame that is too small for its gaps and labels at any scale. */
 const MIN_POINTS_PER_METER = 0.01;
 
@@ -19,24 +21,33 @@ interface WallLayout<Wall> {
   readonly rows: readonly (readonly Wall[])[];
 }
 
-/** Wraps `walls`, which must not be empty, into rows at the largest common scale that fits `frame`. */
+/** Wraps `walls`, which must not be empty, into rows that fit `frame` at one common scale. */
 export function layOutWalls<Wall extends SurfaceSize>(
   walls: readonly Wall[],
   frame: WallFrame,
 ): WallLayout<Wall> {
-  let pointsPerMeter = Math.min(
-    frame.widthPt / findMaximum(walls, 'widthM'),
-    frame.maxWallHeightPt / findMaximum(walls, 'heightM'),
+  const createLayout = (pointsPerMeter: number): WallLayout<Wall> => ({
+    pointsPerMeter,
+    rows: wrapWalls(walls, pointsPerMeter, frame),
+  });
+
+  let largest = createLayout(
+    Math.min(
+      frame.widthPt / findMaximum(walls, 'widthM'),
+      frame.maxWallHeightPt / findMaximum(walls, 'heightM'),
+    ),
   );
-  let rows = wrapWalls(walls, pointsPerMeter, frame);
   while (
-    measureHeight({ rows, pointsPerMeter }, frame) > frame.maxHeightPt &&
-    pointsPerMeter > MIN_POINTS_PER_METER
+    measureHeight(largest, frame) > frame.maxHeightPt &&
+    largest.pointsPerMeter > MIN_POINTS_PER_METER
   ) {
-    pointsPerMeter *= SCALE_STEP_RATIO;
-    rows = wrapWalls(walls, pointsPerMeter, frame);
+    largest = createLayout(largest.pointsPerMeter * SCALE_STEP_RATIO);
   }
-  return { pointsPerMeter, rows };
+  for (let ratio = SCALE_STEP_RATIO; ratio > MIN_ROW_SAVING_RATIO; ratio *= SCALE_STEP_RATIO) {
+    const smaller = createLayout(largest.pointsPerMeter * ratio);
+    if (smaller.rows.length < largest.rows.length) return smaller;
+  }
+  return largest;
 }
 
 function wrapWalls<Wall extends SurfaceSize>(
