@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CircleButton } from '@/components/Button/CircleButton';
 import { AppText } from '@/components/Text/AppText';
@@ -13,12 +14,21 @@ interface DetailScreenProps extends PropsWithChildren {
   readonly action?: ReactNode;
   /** The screen's main buttons, pinned above the home bar. */
   readonly footer?: ReactNode;
+  /** Keeps the footer above the keyboard. */
+  readonly isFooterSticky?: boolean;
 }
 
 /** The frame of a pushed screen. Its child is a `ScreenScrollView` or a `ScreenList`. */
-export function DetailScreen({ title, action, footer, children }: DetailScreenProps): ReactNode {
+export function DetailScreen({
+  title,
+  action,
+  footer,
+  isFooterSticky = false,
+  children,
+}: DetailScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const paddingBottom = SPACING.xl + (footer ? 0 : insets.bottom);
+  const footerPadding = Math.max(insets.bottom, SPACING.md);
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.header}>
@@ -32,9 +42,13 @@ export function DetailScreen({ title, action, footer, children }: DetailScreenPr
         <View style={styles.fill}>{children}</View>
       </ContentPaddingContext>
       {footer && (
-        <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
+        <KeyboardStickyView
+          enabled={isFooterSticky}
+          offset={{ opened: footerPadding - SPACING.md }}
+          style={[styles.footer, { paddingBottom: footerPadding }]}
+        >
           {footer}
-        </View>
+        </KeyboardStickyView>
       )}
     </View>
   );

@@ -1,5 +1,6 @@
 import { waitForOperation } from '@/services/camera/wait-for-operation';
 import type { FrameSet } from '@/types/camera.types';
+import { waitMilliseconds } from '@/utils/time/wait-milliseconds';
 
 type FrameMode = keyof FrameSet;
 
@@ -23,7 +24,7 @@ export interface ModeSwitch {
 export function createModeSwitch(controls: ModeControls): ModeSwitch {
   // Null while a change is unconfirmed, so that the next call repeats one that failed.
   let currentMode: FrameMode | null = 'auto';
-  let settleTimer = startTimer(SETTLE_DELAY_MS.auto);
+  let settleTimer = waitMilliseconds(SETTLE_DELAY_MS.auto);
   return {
     async setMode(mode, signal) {
       if (mode === currentMode) return;
@@ -31,12 +32,8 @@ export function createModeSwitch(controls: ModeControls): ModeSwitch {
       controls.setTorch(mode === 'torch');
       await waitForOperation(controls.setWhiteBalance(mode !== 'auto'), signal);
       currentMode = mode;
-      settleTimer = startTimer(SETTLE_DELAY_MS[mode]);
+      settleTimer = waitMilliseconds(SETTLE_DELAY_MS[mode]);
     },
     waitUntilSettled: () => settleTimer,
   };
-}
-
-function startTimer(delayMs: number): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, delayMs));
 }

@@ -4,6 +4,7 @@ import { CATALOG_FORMAT_VERSION } from '@/utils/catalog/catalog-format';
 import { catalogSchema } from '@/utils/catalog/catalog-schema';
 import { getPaintLabs } from '@/utils/catalog/get-paint-labs';
 import { getRowIndexById } from '@/utils/catalog/get-row-index-by-id';
+import { waitMilliseconds } from '@/utils/time/wait-milliseconds';
 
 const MAX_CATALOG_TEXT_LENGTH = 4_000_000;
 
@@ -29,15 +30,15 @@ export async function parseCatalog(text: string): Promise<CatalogParseResult> {
   if (header.data.formatVersion !== CATALOG_FORMAT_VERSION)
     return createRejection('unsupported-version');
 
-  await yieldToEventLoop();
+  await waitMilliseconds(0);
   const { data: catalog } = catalogSchema.safeParse(json);
   if (!catalog) return createRejection('malformed');
 
-  await yieldToEventLoop();
+  await waitMilliseconds(0);
   const { paints, standards } = catalog;
   if (getRowIndexById(paints).size !== paints.ids.length) return createRejection('duplicate-ids');
 
-  await yieldToEventLoop();
+  await waitMilliseconds(0);
   const tables = [getPaintLabs(paints), ...Object.values(standards)];
   return tables.every(isSortedByLightness)
     ? { status: 'parsed', catalog }
@@ -61,8 +62,4 @@ function isSortedByLightness({ L }: LabColumns): boolean {
     if (L[rowIndex - 1] - L[rowIndex] > LIGHTNESS_TOLERANCE) return false;
   }
   return true;
-}
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }
