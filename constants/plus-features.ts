@@ -42,7 +42,7 @@ export const PLUS_FEATURES = {
     name: 'Mood search',
     icon: 'sparkles',
     reason: 'Mood search is part of Plus',
-    description: 'Describe a feeling and get palettes to match.',
+    description: 'Describe a feeling and get its palettes.',
   },
   harmony: {
     name: 'Color harmony',
@@ -60,6 +60,6 @@ export const PLUS_FEATURES = {
     name: 'Multiple clients',
     icon: 'people',
     reason: 'Multiple clients are part of Plus',
-    description: 'Keep projects for as many clients as you have.',
+    description: 'Keep projects for all of your clients.',
   },
 } as const satisfies Record<PlusFeature, object>;

@@ -14,13 +14,13 @@ const STATUS_NOTICES: Readonly<Record<PurchaseResult['status'], NoticeProps | nu
     tone: 'warning',
     icon: 'time',
     title: 'Waiting for approval',
-    message: 'Your plan starts as soon as the store confirms it. You can close this screen.',
+    message: 'Your plan starts once the store confirms it. No need to wait here.',
   },
   failed: {
     tone: 'danger',
     icon: 'alert-circle',
     title: 'The purchase didn’t go through',
-    message: 'Check your payment method and try again. If you were charged, tap Restore.',
+    message: 'Check your payment method. If you were charged, tap Restore.',
   },
   unavailable: {
     tone: 'danger',

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScreenScrollView } from '@/components/Layout/ScreenScrollView';
 import { SectionHeader } from '@/components/Layout/SectionHeader';
@@ -6,6 +5,7 @@ import { TabScreen } from '@/components/Layout/TabScreen';
 import { ListRow } from '@/components/List/ListRow';
 import { RowGroup } from '@/components/List/RowGroup';
 import { PlanSection } from '@/components/Settings/PlanSection';
+import { RouteRow } from '@/components/Settings/RouteRow';
 import { StorageHealthNotice } from '@/components/Settings/StorageHealthNotice';
 import { UnitsRow } from '@/components/Settings/UnitsRow';
 import { useResetCalibration } from '@/hooks/settings/useResetCalibration';
@@ -25,26 +25,14 @@ export function SettingsScreen(): ReactNode {
 
         <SectionHeader title="Your work" />
         <RowGroup>
-          <ListRow
-            icon="time-outline"
-            title="Recent scans"
-            onPress={() => router.navigate('/scans')}
-          />
-          <ListRow
-            icon="cube-outline"
-            title="Sample orders"
-            onPress={() => router.navigate('/orders')}
-          />
-          <ListRow
-            icon="alarm-outline"
-            title="Reminders"
-            onPress={() => router.navigate('/reminders')}
-          />
-          <ListRow
+          <RouteRow icon="time-outline" title="Recent scans" href="/scans" />
+          <RouteRow icon="cube-outline" title="Sample orders" href="/orders" />
+          <RouteRow icon="alarm-outline" title="Reminders" href="/reminders" />
+          <RouteRow
             icon="archive-outline"
             title="Backup"
             subtitle="Your palettes live only on this phone"
-            onPress={() => router.navigate('/backup')}
+            href="/backup"
           />
         </RowGroup>
 
@@ -62,22 +50,14 @@ export function SettingsScreen(): ReactNode {
 
         <SectionHeader title="About" />
         <RowGroup>
-          <ListRow
+          <RouteRow
             icon="shield-checkmark-outline"
             title="Privacy"
             subtitle="No tracking. Scans stay on this phone."
-            onPress={() => router.navigate('/privacy')}
+            href="/privacy"
           />
-          <ListRow
-            icon="document-text-outline"
-            title="Terms"
-            onPress={() => router.navigate('/terms')}
-          />
-          <ListRow
-            icon="library-outline"
-            title="Data credits"
-            onPress={() => router.navigate('/credits')}
-          />
+          <RouteRow icon="document-text-outline" title="Terms" href="/terms" />
+          <RouteRow icon="library-outline" title="Data credits" href="/credits" />
           <ListRow icon="information-circle-outline" title="Version" value={appVersion} />
         </RowGroup>
       </ScreenScrollView>

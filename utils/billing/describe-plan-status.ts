@@ -15,7 +15,7 @@ export function describePlanStatus(
   if (allowanceMs === 0) {
     return {
       state: 'paused',
-      detail: `We haven’t reached the store for ${OFFLINE_ALLOWANCE_DAYS} days. Go online and Plus comes right back.`,
+      detail: `Plus works offline for up to ${OFFLINE_ALLOWANCE_DAYS} days. Go online so we can confirm your plan.`,
     };
   }
   if (plan === 'lifetime' || !subscription) return { state: 'active', detail: 'Yours for good' };
