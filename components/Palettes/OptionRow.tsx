@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/Button/Touchable';
 import { Icon } from '@/components/Icon/Icon';
-import { COLORS } from '@/constants/design';
+import { COLORS, SPACING } from '@/constants/design';
 
 interface OptionRowProps extends PropsWithChildren {
   readonly role: 'checkbox' | 'radio';
@@ -25,6 +25,6 @@ export function OptionRow({ role, isChecked, onPress, children }: OptionRowProps
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: 14 },
-  content: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.md },
+  content: { flex: 1, marginRight: -SPACING.sm },
 });

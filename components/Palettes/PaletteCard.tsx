@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Touchable } from '@/components/Button/Touchable';
 import { Card } from '@/components/Card/Card';
+import { ListRow } from '@/components/List/ListRow';
 import { PaletteStrip } from '@/components/Paint/PaletteStrip';
-import { CardCaption } from '@/components/Palettes/CardCaption';
 
 interface PaletteCardProps {
   readonly name: string;
@@ -16,7 +16,7 @@ export function PaletteCard({ name, subtitle, hexes, onPress }: PaletteCardProps
     <Touchable onPress={() => onPress()}>
       <Card>
         {hexes.length > 0 && <PaletteStrip hexes={hexes} />}
-        <CardCaption name={name} subtitle={subtitle} />
+        <ListRow title={name} titleVariant="headline" subtitle={subtitle} hasChevron />
       </Card>
     </Touchable>
   );

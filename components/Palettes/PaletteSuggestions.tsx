@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { useWatch, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/Chip/Badge';
 import { Icon } from '@/components/Icon/Icon';
 import { ListRow } from '@/components/List/ListRow';
 import { PagedRows } from '@/components/Palettes/PagedRows';
 import { PaletteThumbnail } from '@/components/Palettes/PaletteThumbnail';
 import { AppText } from '@/components/Text/AppText';
-import { Badge } from '@/components/Chip/Badge';
 import { COLORS, SPACING } from '@/constants/design';
 import { usePaletteSubtitle } from '@/hooks/palettes/usePaletteSubtitle';
 import { useRecentPalettes } from '@/hooks/palettes/useRecentPalettes';
@@ -22,19 +21,14 @@ interface SelectionProps {
 }
 
 interface PaletteSuggestionsProps extends SelectionProps {
-  readonly control: Control<{ name: string }>;
-  /** The field's initial text, which does not filter because the user did not type it. */
-  readonly suggestedName: string;
+  readonly query: string;
 }
 
-/** The recently used palettes, or those that match the name in the form. */
+/** The recently used palettes, or those that match `query`. */
 export function PaletteSuggestions({
-  control,
-  suggestedName,
+  query,
   ...selectionProps
 }: PaletteSuggestionsProps): ReactNode {
-  const name = useWatch({ control, name: 'name' });
-  const query = name === suggestedName ? '' : name.trim();
   const palettes = filterByName(useRecentPalettes(), query);
   if (palettes.length === 0) return null;
 
@@ -79,5 +73,5 @@ function SuggestionRow({
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.xs },
+  section: { gap: SPACING.xs, marginTop: SPACING.xs },
 });

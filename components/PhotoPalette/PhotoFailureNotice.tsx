@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { Notice } from '@/components/Feedback/Notice';
 import type { PhotoFailure } from '@/hooks/palettes/usePhotoPalette';
 import { useServices } from '@/hooks/useServices';
@@ -20,6 +21,11 @@ const FAILURE_TEXTS: Record<PhotoFailure, { title: string; message: string }> = 
 
 export function PhotoFailureNotice({ failure }: { readonly failure: PhotoFailure }): ReactNode {
   const { links } = useServices();
+  useEffect(
+    () => AccessibilityInfo.announceForAccessibility(FAILURE_TEXTS[failure].title),
+    [failure],
+  );
+
   const action =
     failure === 'denied' ? { label: 'Settings', onPress: links.openSettings } : undefined;
   return (

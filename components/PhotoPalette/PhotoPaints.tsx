@@ -4,16 +4,17 @@ import { Card } from '@/components/Card/Card';
 import { SectionHeader } from '@/components/Layout/SectionHeader';
 import { RowGroup } from '@/components/List/RowGroup';
 import { PaintRow } from '@/components/Paint/PaintRow';
-import { PaletteStrip } from '@/components/Paint/PaletteStrip';
 import { SwatchNotice } from '@/components/Paint/SwatchNotice';
 import { OptionRow } from '@/components/Palettes/OptionRow';
+import { COLORS } from '@/constants/design';
 import type { PhotoExtraction } from '@/hooks/palettes/usePhotoPalette';
 import type { CatalogColor } from '@/types/catalog.types';
 import { clampValue } from '@/utils/math/clamp-value';
 
-/** A tall photo is cropped to this ratio, so that the paints start on the first screen. */
-const MIN_ASPECT_RATIO = 3 / 2;
-const MAX_ASPECT_RATIO = 3;
+const CARD_ASPECT_RATIO = 8 / 5;
+/** Between these fractions of the card's width, the photo shows uncropped. */
+const MIN_PHOTO_FRACTION = 0.3;
+const MAX_PHOTO_FRACTION = 0.8;
 
 interface PhotoPaintsProps {
   readonly extraction: PhotoExtraction;
@@ -26,20 +27,27 @@ export function PhotoPaints({
   keptColors,
   onToggle,
 }: PhotoPaintsProps): ReactNode {
-  const aspectRatio = clampValue(photo.width / photo.height, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO);
+  const photoFraction = clampValue(
+    photo.width / photo.height / CARD_ASPECT_RATIO,
+    MIN_PHOTO_FRACTION,
+    MAX_PHOTO_FRACTION,
+  );
   return (
     <>
       <Card>
-        <View style={{ aspectRatio }}>
+        <View accessibilityIgnoresInvertColors style={styles.comparison}>
           <Image
-            accessibilityIgnoresInvertColors
             accessible
             aria-label="Your photo"
             source={{ uri: photo.uri }}
-            style={StyleSheet.absoluteFill}
+            style={{ flex: photoFraction }}
           />
+          <View style={[styles.bands, { flex: 1 - photoFraction }]}>
+            {keptColors.map(({ id, hex }) => (
+              <View key={id} style={{ flex: 1, backgroundColor: hex }} />
+            ))}
+          </View>
         </View>
-        <PaletteStrip hexes={keptColors.map(({ hex }) => hex)} height={56} />
       </Card>
       <SectionHeader title="Paints to keep" />
       <RowGroup>
@@ -58,3 +66,8 @@ export function PhotoPaints({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  comparison: { flexDirection: 'row', gap: 3, aspectRatio: CARD_ASPECT_RATIO },
+  bands: { backgroundColor: COLORS.track },
+});

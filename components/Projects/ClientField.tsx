@@ -49,11 +49,7 @@ export function ClientField({
         </ChipRow>
       )}
       {isClientLocked(typedName.trim()) && (
-        <Notice
-          tone="accent"
-          icon="lock-closed"
-          message="Your first client is free. Adding another needs Plus."
-        />
+        <Notice tone="accent" icon="lock-closed" message="Adding another client needs Plus." />
       )}
     </>
   );

@@ -1,5 +1,5 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Button } from '@/components/Button/Button';
+import { useState, type ReactNode } from 'react';
+import { Button, type ButtonProps } from '@/components/Button/Button';
 import { ButtonRow } from '@/components/Button/ButtonRow';
 import { ListRow } from '@/components/List/ListRow';
 import { OptionRow } from '@/components/Palettes/OptionRow';
@@ -12,22 +12,24 @@ import type { RecordStore } from '@/store/create-record-store';
 import { projectStore } from '@/store/project-store';
 import type { ProjectMember } from '@/types/project.types';
 
-interface MembersSheetProps<Member extends ProjectMember> extends PropsWithChildren {
+interface MembersSheetProps<Member extends ProjectMember> {
   readonly noun: 'palette' | 'room';
   readonly projectId: string;
   readonly store: RecordStore<Member>;
   readonly listColorIds: (member: Member) => readonly string[];
+  /** Leads to where a palette or room is created. */
+  readonly createAction: ButtonProps;
   readonly onClose: () => void;
 }
 
-/** A checklist of every palette or room, saved on each tap. `children` is a button beside Done. */
+/** A checklist of every palette or room, saved on each tap. */
 export function MembersSheet<Member extends ProjectMember>({
   noun,
   projectId,
   store,
   listColorIds,
+  createAction,
   onClose,
-  children,
 }: MembersSheetProps<Member>): ReactNode {
   const records = useRecords(store);
   const projects = useRecords(projectStore);
@@ -75,8 +77,8 @@ export function MembersSheet<Member extends ProjectMember>({
         )}
       />
       <ButtonRow>
-        {children}
-        <Button label="Done" onPress={onClose} />
+        <Button variant={records.length > 0 ? 'secondary' : 'primary'} {...createAction} />
+        {records.length > 0 && <Button label="Done" onPress={onClose} />}
       </ButtonRow>
     </Sheet>
   );

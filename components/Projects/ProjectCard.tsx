@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/Button/Touchable';
 import { Card } from '@/components/Card/Card';
 import { Icon } from '@/components/Icon/Icon';
-import { CardCaption } from '@/components/Palettes/CardCaption';
+import { ListRow } from '@/components/List/ListRow';
 import { PaletteThumbnail } from '@/components/Palettes/PaletteThumbnail';
 import { ClientLogo } from '@/components/Projects/ClientLogo';
 import { COLORS, SPACING } from '@/constants/design';
@@ -28,16 +28,19 @@ export function ProjectCard({ project, palettes, roomCount }: ProjectCardProps):
   return (
     <Touchable onPress={() => openProjectScreen(project.id)}>
       <Card style={styles.card}>
-        <CardCaption
-          name={project.name}
-          subtitle={project.clientName ? `${project.clientName} · ${contents}` : contents}
-        >
-          <View aria-hidden>
-            <ClientLogo fileName={project.clientLogoUri} size={44}>
-              <Icon name="folder-outline" color={COLORS.accent} />
-            </ClientLogo>
-          </View>
-        </CardCaption>
+        <ListRow
+          leading={
+            <View aria-hidden>
+              <ClientLogo fileName={project.clientLogoUri} size={44}>
+                <Icon name="folder-outline" color={COLORS.accent} />
+              </ClientLogo>
+            </View>
+          }
+          title={project.name}
+          titleVariant="headline"
+          subtitle={project.clientName ? `For ${project.clientName}\n${contents}` : contents}
+          hasChevron
+        />
         {previews.length > 0 && (
           <View style={styles.previews}>
             {previews.map(({ id, colorIds }) => (

@@ -87,14 +87,9 @@ function ProjectDetail({ project, onBeforeDelete }: ProjectDetailProps): ReactNo
           projectId={projectId}
           store={paletteStore}
           listColorIds={({ colorIds }) => colorIds}
+          createAction={{ label: 'New palette', onPress: () => setOpenSheet('new-palette') }}
           onClose={closeSheet}
-        >
-          <Button
-            label="New palette"
-            variant="secondary"
-            onPress={() => setOpenSheet('new-palette')}
-          />
-        </MembersSheet>
+        />
       )}
       {openSheet === 'new-palette' && (
         <PaletteNameSheet projectId={projectId} onClose={closeSheet} />
@@ -105,14 +100,9 @@ function ProjectDetail({ project, onBeforeDelete }: ProjectDetailProps): ReactNo
           projectId={projectId}
           store={roomStore}
           listColorIds={({ colorId }) => (colorId ? [colorId] : [])}
+          createAction={{ label: 'Go to Rooms', onPress: () => router.dismissTo('/rooms') }}
           onClose={closeSheet}
-        >
-          <Button
-            label="Go to Rooms"
-            variant="secondary"
-            onPress={() => router.dismissTo('/rooms')}
-          />
-        </MembersSheet>
+        />
       )}
     </DetailScreen>
   );

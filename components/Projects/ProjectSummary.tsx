@@ -10,6 +10,9 @@ import { COLORS, SPACING } from '@/constants/design';
 import { useLogoEditor } from '@/hooks/projects/useLogoEditor';
 import type { Project } from '@/types/project.types';
 
+/** A longer name is set smaller, so that it does not fill a narrow screen. */
+const MAX_TITLE_LENGTH = 24;
+
 interface ProjectSummaryProps {
   readonly project: Project;
   readonly onEdit: () => void;
@@ -50,7 +53,7 @@ export function ProjectSummary({ project, onEdit }: ProjectSummaryProps): ReactN
         style={styles.details}
       >
         <View style={styles.text}>
-          <AppText variant="title">{name}</AppText>
+          <AppText variant={name.length > MAX_TITLE_LENGTH ? 'headline' : 'title'}>{name}</AppText>
           <AppText
             variant={clientName ? 'body' : 'bodyStrong'}
             color={clientName ? COLORS.textSecondary : COLORS.accent}
