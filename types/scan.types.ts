@@ -40,16 +40,21 @@ export interface LightRefusal {
   readonly status: 'light-refused';
   readonly lightState: RefusedLightState;
   readonly metrics: LightMetrics;
-  /** Null where the light rules out an ambient estimate. */
-  readonly ambientReading: Reading | null;
+  /** The ambient estimate, or null where the light rules it out. */
+  readonly nextOutcome: CaptureOutcome | null;
+}
+
+export interface ScanQuestion {
+  readonly status: 'uncalibrated' | 'resembles-card' | 'light-uncertain';
+  /** What follows if the user continues anyway. */
+  readonly nextOutcome: CaptureOutcome;
 }
 
 /** A capture that needs the user's decision. Each status is one sheet. */
 export type ScanPrompt =
   | LightRefusal
   | { readonly status: 'needs-coaching'; readonly reason: CoachingReason }
-  | { readonly status: 'uncalibrated'; readonly reading: Reading }
-  | { readonly status: 'resembles-card'; readonly reading: Reading };
+  | ScanQuestion;
 
 export type CaptureOutcome =
   ScanPrompt | { readonly status: 'accepted'; readonly reading: Reading };

@@ -35,9 +35,9 @@ const REFUSAL_TEXT = {
 
 export function RefusalSheet({ refusal }: { readonly refusal: LightRefusal }): ReactNode {
   const { calibration, hasTorch } = useScanSessionStore();
-  const { captureScan, acceptReading } = useCaptureScan();
+  const { captureScan, continueScan } = useCaptureScan();
   const distance = useScanDistance();
-  const { lightState, ambientReading } = refusal;
+  const { lightState, nextOutcome: ambientOutcome } = refusal;
 
   const moveToBetterLight = (): void => {
     discardCalibration();
@@ -71,11 +71,11 @@ export function RefusalSheet({ refusal }: { readonly refusal: LightRefusal }): R
           variant={hasTorch ? 'secondary' : 'primary'}
           onPress={moveToBetterLight}
         />
-        {ambientReading && (
+        {ambientOutcome && (
           <Button
             label="Use ambient estimate"
             variant="plain"
-            onPress={() => acceptReading(refusal, ambientReading)}
+            onPress={() => continueScan(refusal)}
           />
         )}
       </View>

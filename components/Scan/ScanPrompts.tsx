@@ -9,7 +9,7 @@ import { dismissPrompt, startCalibration, useScanSessionStore } from '@/store/sc
 /** The sheet for the session's open prompt, if it has one. */
 export function ScanPrompts(): ReactNode {
   const prompt = useScanSessionStore((session) => session.prompt);
-  const { acceptReading } = useCaptureScan();
+  const { continueScan } = useCaptureScan();
   if (!prompt) return null;
 
   switch (prompt.status) {
@@ -29,7 +29,22 @@ export function ScanPrompts(): ReactNode {
           <Button
             label="Scan without it"
             variant="secondary"
-            onPress={() => acceptReading(prompt, prompt.reading)}
+            onPress={() => continueScan(prompt)}
+          />
+        </PromptSheet>
+      );
+    case 'light-uncertain':
+      return (
+        <PromptSheet
+          icon="partly-sunny"
+          title="Did the light change?"
+          message="It looks different from when you read the paper, which would make the match wrong. A very dark or vivid color can also cause this."
+        >
+          <Button label="Calibrate" icon="contrast" onPress={startCalibration} />
+          <Button
+            label="The light is the same"
+            variant="secondary"
+            onPress={() => continueScan(prompt)}
           />
         </PromptSheet>
       );
@@ -44,7 +59,7 @@ export function ScanPrompts(): ReactNode {
           <Button
             label="My wall is this white"
             variant="secondary"
-            onPress={() => acceptReading(prompt, prompt.reading)}
+            onPress={() => continueScan(prompt)}
           />
         </PromptSheet>
       );

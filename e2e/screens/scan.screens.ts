@@ -1,5 +1,5 @@
 import { expect, test } from '@/e2e/support/fixtures';
-import { launchScan } from '@/e2e/support/scan-seeds';
+import { calibrateWithPaper, launchScan } from '@/e2e/support/scan-seeds';
 
 test('walkthrough', async ({ app }) => {
   await app.launch({ isFreshInstall: true, dev: { camera: { promptAnswer: 'denied' } } });
@@ -39,6 +39,15 @@ test('scan in good light', async ({ app }) => {
   await app.tapButton('Capture');
   await expect(app.getButton('My wall is this white')).toBeInViewport();
   await app.captureScreen('scan-paper-question');
+});
+
+test('light changed since calibration', async ({ app }) => {
+  await launchScan(app);
+  await calibrateWithPaper(app);
+  await app.setDevControls({ Light: '2700 K bulb' });
+  await app.tapButton('Capture');
+  await expect(app.getButton('The light is the same')).toBeInViewport();
+  await app.captureScreen('scan-light-question');
 });
 
 for (const light of ['bulb', 'dim', 'shadow'] as const) {

@@ -74,12 +74,12 @@ describe('quota', () => {
     const { actions } = await renderScanFlow();
     const prompt = {
       status: 'uncalibrated',
-      reading: createScan({ isCalibrated: false }),
+      nextOutcome: { status: 'accepted', reading: createScan({ isCalibrated: false }) },
     } as const;
     useScanSessionStore.setState({ prompt });
 
-    await act(() => actions.acceptReading(prompt, prompt.reading));
-    await act(() => actions.acceptReading(prompt, prompt.reading));
+    await act(() => actions.continueScan(prompt));
+    await act(() => actions.continueScan(prompt));
 
     expect(getFreeScansLeft()).toBe(1);
   });

@@ -16,10 +16,15 @@ import {
 } from '@/store/scan-session-store';
 import { scanStore } from '@/store/scan-store';
 import { torchCalibrationStore } from '@/store/torch-calibration-store';
-import type { CaptureOutcome, Reading, ScanAccess, ScanPrompt } from '@/types/scan.types';
+import type {
+  CaptureOutcome,
+  LightRefusal,
+  Reading,
+  ScanAccess,
+  ScanQuestion,
+} from '@/types/scan.types';
 import { evaluateCapture } from '@/utils/scan/evaluate-capture';
 import { resolveScanAccess } from '@/utils/scan/resolve-scan-access';
-import { reviewReading } from '@/utils/scan/review-reading';
 
 const SAVE_FAILURE_MESSAGE =
   'That scan didn’t save, so it didn’t count. Free up some space and try again.';
@@ -28,8 +33,8 @@ const { getState: getSession } = useScanSessionStore;
 
 interface ScanActions {
   readonly captureScan: (method: 'standard' | 'flash') => Promise<void>;
-  /** Continues with the `reading` that `prompt` offered. Does nothing once `prompt` has closed. */
-  readonly acceptReading: (prompt: ScanPrompt, reading: Reading) => Promise<void>;
+  /** Proceeds to `prompt.nextOutcome`. Does nothing once `prompt` has closed. */
+  readonly continueScan: (prompt: LightRefusal | ScanQuestion) => Promise<void>;
 }
 
 /** Takes a scan from the tap to its Result, through the quota, the light check and the save. */
@@ -79,15 +84,13 @@ export function useCaptureScan(): ScanActions {
     );
   };
 
-  const acceptReading: ScanActions['acceptReading'] = async (prompt, reading) => {
-    if (getSession().prompt !== prompt) return;
-    const isConfirmed = prompt.status === 'resembles-card';
-    await runScanTask('saving', () =>
-      finishScan(isConfirmed ? { status: 'accepted', reading } : reviewReading(reading)),
-    );
+  const continueScan: ScanActions['continueScan'] = async (prompt) => {
+    const { nextOutcome } = prompt;
+    if (!nextOutcome || getSession().prompt !== prompt) return;
+    await runScanTask('saving', () => finishScan(nextOutcome));
   };
 
-  return { captureScan, acceptReading };
+  return { captureScan, continueScan };
 }
 
 function getScanAccess(): ScanAccess {

@@ -22,15 +22,15 @@ it('holds back an uncalibrated reading in good light', () => {
 });
 
 it.each([
-  ['bulb', 'warm', { method: 'ambient' }],
-  ['dim', 'dim', { method: 'ambient' }],
+  ['bulb', 'warm', { reading: { method: 'ambient' } }],
+  ['dim', 'dim', { reading: { method: 'ambient' } }],
   ['shadow', 'shadow', null],
 ] as const)(
-  'refuses the %s scene as %s, with the ambient reading %j',
-  (light, lightState, ambientReading) => {
+  'refuses the %s scene as %s, with the ambient outcome %j',
+  (light, lightState, nextOutcome) => {
     const actual = evaluateCapture(createFrames({ light }), 'standard', NO_CALIBRATIONS);
 
-    expect(actual).toMatchObject({ status: 'light-refused', lightState, ambientReading });
+    expect(actual).toMatchObject({ status: 'light-refused', lightState, nextOutcome });
   },
 );
 
@@ -65,6 +65,31 @@ it.each(['standard', 'flash'] as const)('questions a %s capture of the card itse
   const actual = evaluateCapture(createFrames({ paper: 'full' }), method, createCalibrations());
 
   expect(actual.status).toBe('resembles-card');
+});
+
+it.each([
+  ['daylight', 'bulb'],
+  ['daylight', 'dim'],
+  ['bulb', 'daylight'],
+] as const)(
+  'questions a card read in the %s scene and a wall in the %s scene',
+  (cardLight, light) => {
+    const calibrations = createCalibrations({ light: cardLight });
+
+    const actual = evaluateCapture(createFrames({ light }), 'standard', calibrations);
+
+    expect(actual.status).toBe('light-uncertain');
+  },
+);
+
+it('accepts a truly black surface after the question about the light', () => {
+  const actual = evaluateCapture(
+    createFrames({ paintHex: '#222222' }),
+    'standard',
+    createCalibrations(),
+  );
+
+  expect(actual).toMatchObject({ status: 'light-uncertain', nextOutcome: { status: 'accepted' } });
 });
 
 it('accepts an off-white wall without a question', () => {

@@ -1,10 +1,12 @@
+import { MIN_AMBIENT_LUX } from '@/constants/measurement';
 import type { FrameSet } from '@/types/camera.types';
-import type { Calibrations } from '@/types/measurement.types';
+import type { Calibrations, LightCheck } from '@/types/measurement.types';
 import type { CaptureOutcome, Reading } from '@/types/scan.types';
 import { checkLight } from '@/utils/measurement/check-light';
 import { isCalibrationStale } from '@/utils/measurement/is-calibration-stale';
 import { measureFlash } from '@/utils/measurement/measure-flash';
 import { measureTorchOff } from '@/utils/measurement/measure-torch-off';
+import { isLightChangeLikely } from '@/utils/scan/is-light-change-likely';
 import { reviewReading } from '@/utils/scan/review-reading';
 
 /** Decides whether `frames` give a result, a refusal or a question. Flash accepts any light. */
@@ -13,34 +15,44 @@ export function evaluateCapture(
   method: 'standard' | 'flash',
   calibrations: Calibrations,
 ): CaptureOutcome {
-  const { ambientCalibration } = calibrations;
-  if (ambientCalibration && isCalibrationStale(frames, ambientCalibration)) {
+  const { ambientCalibration: card } = calibrations;
+  if (card && isCalibrationStale(frames, card)) {
     return { status: 'needs-coaching', reason: 'light-changed' };
   }
 
   const measurement =
-    method === 'flash'
-      ? measureFlash(frames, calibrations)
-      : measureTorchOff(frames, ambientCalibration);
-  if (measurement.status === 'refused')
+    method === 'flash' ? measureFlash(frames, calibrations) : measureTorchOff(frames, card);
+  if (measurement.status === 'refused') {
     return { status: 'needs-coaching', reason: measurement.reason };
-
-  const { lab, isCalibrated } = measurement;
-  const { lightState, allowsAmbientEstimate, ...metrics } = checkLight(frames, ambientCalibration);
-  const reading: Reading = {
-    lab,
-    method,
-    lightState,
-    cctEstimate: metrics.cctKelvin,
-    isCalibrated,
-  };
-  if (method === 'flash') return reviewReading(reading);
-
-  if (lightState !== 'good') {
-    const ambientReading: Reading | null = allowsAmbientEstimate
-      ? { ...reading, method: 'ambient' }
-      : null;
-    return { status: 'light-refused', lightState, metrics, ambientReading };
   }
-  return isCalibrated ? reviewReading(reading) : { status: 'uncalibrated', reading };
+
+  const light = checkLight(frames, card);
+  const reading: Reading = {
+    lab: measurement.lab,
+    method,
+    lightState: light.lightState,
+    cctEstimate: light.cctKelvin,
+    isCalibrated: measurement.isCalibrated,
+  };
+  const outcome = method === 'flash' ? reviewReading(reading) : applyLightCheck(reading, light);
+
+  // In darkness the torch-off frames are noise, and flash does not use them.
+  if (card && light.illuminanceLux >= MIN_AMBIENT_LUX && isLightChangeLikely(frames, card)) {
+    return { status: 'light-uncertain', nextOutcome: outcome };
+  }
+  return outcome;
+}
+
+function applyLightCheck(
+  reading: Reading,
+  { lightState, allowsAmbientEstimate, ...metrics }: LightCheck,
+): CaptureOutcome {
+  if (lightState !== 'good') {
+    const nextOutcome = allowsAmbientEstimate
+      ? reviewReading({ ...reading, method: 'ambient' })
+      : null;
+    return { status: 'light-refused', lightState, metrics, nextOutcome };
+  }
+  const outcome = reviewReading(reading);
+  return reading.isCalibrated ? outcome : { status: 'uncalibrated', nextOutcome: outcome };
 }

@@ -13,5 +13,6 @@ const MAX_CARD_DELTA_E = 2.5;
 export function reviewReading(reading: Reading): CaptureOutcome {
   const resemblesCard =
     reading.isCalibrated && calculateDeltaE(CARD_LAB, reading.lab) < MAX_CARD_DELTA_E;
-  return { status: resemblesCard ? 'resembles-card' : 'accepted', reading };
+  const outcome: CaptureOutcome = { status: 'accepted', reading };
+  return resemblesCard ? { status: 'resembles-card', nextOutcome: outcome } : outcome;
 }
