@@ -23,7 +23,8 @@ export function RoomIllustration({ hexes, aspectRatio = 2 }: RoomIllustrationPro
         <Rect y={156} width={360} height={24} fill={floor} />
         <Path d="M150 160h164l20 15H130z" fill={neutral} />
 
-        <G id="archway">
+        {/* Archway */}
+        <G>
           <Path d="M36 156V66a44 44 0 0 1 88 0v90z" fill={trim} />
           <Path d="M43 156V66a37 37 0 0 1 74 0v90z" fill={neutral} />
           <Rect x={43} y={137} width={74} height={8} fill={trim} />
@@ -35,7 +36,8 @@ export function RoomIllustration({ hexes, aspectRatio = 2 }: RoomIllustrationPro
           />
         </G>
 
-        <G id="cabinet">
+        {/* Cabinet */}
+        <G>
           <Path d="M63 138v10M101 138v10" stroke={wood} strokeWidth={2.5} strokeLinecap="round" />
           <Rect x={57} y={104} width={50} height={36} rx={3} fill={secondAccent} />
           <Path d="M82 107v30" stroke={shadow} opacity={0.25} />
@@ -49,7 +51,8 @@ export function RoomIllustration({ hexes, aspectRatio = 2 }: RoomIllustrationPro
           <Path d="M79 86h6v4c7 4 5 11 2 14H77c-3-3-5-10 2-14z" fill={firstAccent} />
         </G>
 
-        <G id="picture">
+        {/* Picture */}
+        <G>
           <Rect x={196} y={30} width={70} height={52} fill={shadow} opacity={0.12} />
           <Rect x={195} y={28} width={70} height={52} fill={trim} />
           <Rect x={201} y={34} width={58} height={40} fill={neutral} />
@@ -58,7 +61,8 @@ export function RoomIllustration({ hexes, aspectRatio = 2 }: RoomIllustrationPro
           <Path d="M201 74V55c15-7 30 3 41 19z" fill={firstAccent} />
         </G>
 
-        <G id="sofa">
+        {/* Sofa */}
+        <G>
           <Ellipse cx={230} cy={165} rx={72} ry={3.5} fill={shadow} opacity={0.13} />
           <Path
             d="M176 150l-3 14M284 150l3 14"
@@ -94,7 +98,8 @@ export function RoomIllustration({ hexes, aspectRatio = 2 }: RoomIllustrationPro
           <Path d="M177 143h106M230 131v12" stroke={shadow} opacity={0.14} />
         </G>
 
-        <G id="pendant">
+        {/* Pendant */}
+        <G>
           <Path d="M322 0v40" stroke={brass} strokeWidth={1.5} />
           <Circle cx={322} cy={57} r={4.5} fill={highlight} />
           <Path d="M304 56a18 18 0 0 1 36 0z" fill={secondAccent} />

@@ -4,7 +4,7 @@ import { memoizeByIdentity } from '@/utils/catalog/memoize-by-identity';
 import { calculateSimilarity } from '@/utils/mood/calculate-similarity';
 import { getShade, SHADES } from '@/utils/mood/shade-table';
 
-export type ShadeScores = Readonly<Record<string, number>>;
+type ShadeScores = Readonly<Record<string, number>>;
 
 /** The share of an affinity that ignores hue, so that "moody" can still rank the pinks. */
 const TONE_SHARE = 0.35;
