@@ -2,20 +2,14 @@ import type { Lab } from '@/types/color.types';
 import type { AmbientSignal } from '@/types/measurement.types';
 import { convertXyzToLab } from '@/utils/color/convert-lab';
 import { convertLabToLch } from '@/utils/color/convert-lch';
-import { clampValue } from '@/utils/math/clamp-value';
 import {
   calculateReflectance,
   estimateReflectance,
 } from '@/utils/measurement/calculate-reflectance';
 import { classifyLight } from '@/utils/measurement/classify-light';
-import { correctLedSpectrum } from '@/utils/measurement/correct-led-spectrum';
+import { correctLedSpectrum, estimateLedStrength } from '@/utils/measurement/correct-led-spectrum';
 import { estimateLight } from '@/utils/measurement/estimate-light';
 import { interpolateVectors } from '@/utils/measurement/vector-math';
-
-const MAX_LAMP_KELVIN = 4300;
-const MIN_DAYLIGHT_KELVIN = 5300;
-/** Most lamps are LED or fluorescent, but an incandescent one needs no correction. */
-const LAMP_CORRECTION_STRENGTH = 0.5;
 
 const ASSUMED_ROOM_LUX = 250;
 const ASSUMED_DIM_LUX = 15;
@@ -26,16 +20,8 @@ const DAYLIGHT_FRAME_WEIGHT = 0.3;
 export function calculateAmbientLab(surface: AmbientSignal, card: AmbientSignal | null): Lab {
   if (!card) return estimateLabWithoutCard(surface);
 
-  const { cctKelvin } = estimateLight(surface, card);
-  const lampShare = clampValue(
-    (MIN_DAYLIGHT_KELVIN - cctKelvin) / (MIN_DAYLIGHT_KELVIN - MAX_LAMP_KELVIN),
-    0,
-    1,
-  );
-  return correctLedSpectrum(
-    calculateLabWithCard(surface, card),
-    lampShare * LAMP_CORRECTION_STRENGTH,
-  );
+  const ledStrength = estimateLedStrength(estimateLight(surface, card).cctKelvin);
+  return correctLedSpectrum(calculateLabWithCard(surface, card), ledStrength);
 }
 
 function calculateLabWithCard(surface: AmbientSignal, card: AmbientSignal): Lab {

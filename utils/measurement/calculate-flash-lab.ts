@@ -4,7 +4,7 @@ import {
   MIN_AMBIENT_LUX,
   SHADOW_THRESHOLD_SPREAD,
 } from '@/constants/measurement';
-import type { Lab, Xyz } from '@/types/color.types';
+import type { Lab } from '@/types/color.types';
 import type { FlashSignals, TorchCalibration } from '@/types/measurement.types';
 import { adaptXyz } from '@/utils/color/adapt-xyz';
 import { calculateDeltaE } from '@/utils/color/calculate-delta-e';
@@ -15,7 +15,7 @@ import {
   calculateReflectance,
   estimateReflectance,
 } from '@/utils/measurement/calculate-reflectance';
-import { correctLedSpectrum } from '@/utils/measurement/correct-led-spectrum';
+import { correctLedSpectrum, estimateLedStrength } from '@/utils/measurement/correct-led-spectrum';
 import { estimateLight } from '@/utils/measurement/estimate-light';
 import { estimateTorchRatio } from '@/utils/measurement/estimate-torch-ratio';
 import { scaleVector } from '@/utils/measurement/vector-math';
@@ -50,9 +50,11 @@ export function estimateFlashLab(
   torchCalibration: TorchCalibration | null,
 ): Lab {
   const torchWhite = convertChromaticityToXyz(torchCalibration ?? NOMINAL_TORCH);
-  const torchLab = convertTorchReflectanceToLab(
-    estimateReflectance(adaptXyz(surface.torch.xyz, torchWhite, D65_WHITE), ASSUMED_TORCH_LUX),
+  const reflectance = estimateReflectance(
+    adaptXyz(surface.torch.xyz, torchWhite, D65_WHITE),
+    ASSUMED_TORCH_LUX,
   );
+  const torchLab = correctLedSpectrum(convertXyzToLab(reflectance), 1);
   if (!isAmbientUsable(surface, null)) return torchLab;
   const ambientLab = calculateAmbientLab(surface.ambient, null);
   return blendLabs(torchLab, ambientLab, NO_CARD_LIGHTNESS_WEIGHT, NO_CARD_CHROMA_WEIGHT);
@@ -67,10 +69,15 @@ export function hasColorChanged(surface: FlashSignals, card: FlashSignals): bool
 
 function calculateTorchLab(surface: FlashSignals, card: FlashSignals): Lab {
   // Moving the phone by 1 cm changes the torch's light by 10%, and the room's not at all.
-  const torchFactor = (estimateTorchRatio(surface, card) ?? 1) ** TORCH_RATIO_WEIGHT;
-  return convertTorchReflectanceToLab(
-    calculateReflectance(surface.torch.xyz, scaleVector(card.torch.xyz, torchFactor)),
-  );
+  const torchRatio = estimateTorchRatio(surface, card);
+  const cardXyz = scaleVector(card.torch.xyz, (torchRatio ?? 1) ** TORCH_RATIO_WEIGHT);
+  const lab = convertXyzToLab(calculateReflectance(surface.torch.xyz, cardXyz));
+  const correctedLab = correctLedSpectrum(lab, 1);
+  if (torchRatio === null) return correctedLab;
+
+  // The lightness now derives from the room light, so it takes that light's correction.
+  const { cctKelvin } = estimateLight(surface.ambient, card.ambient);
+  return { ...correctedLab, L: correctLedSpectrum(lab, estimateLedStrength(cctKelvin)).L };
 }
 
 function isAmbientUsable(surface: FlashSignals, card: FlashSignals | null): boolean {
@@ -80,10 +87,6 @@ function isAmbientUsable(surface: FlashSignals, card: FlashSignals | null): bool
     illuminanceLux >= MIN_AMBIENT_LUX &&
     spread <= SHADOW_THRESHOLD_SPREAD
   );
-}
-
-function convertTorchReflectanceToLab(reflectance: Xyz): Lab {
-  return correctLedSpectrum(convertXyzToLab(reflectance), 1);
 }
 
 function blendLabs(

@@ -7,7 +7,7 @@ import {
   calculateSpread,
 } from '@/utils/measurement/grid-statistics';
 
-/** A change of white balance alone moves the luminance of a saturated color by less than this. */
+/** A change of white balance alone moves the luminance of an in-gamut color by less than this. */
 const MAX_MEAN_LOG_RATIO = Math.log(2);
 const MAX_LOG_RATIO_RANGE = 0.3;
 /** The largest range of log ratios that noise causes, in standard deviations of one cell. */
@@ -20,6 +20,7 @@ export function hasMotion(
   firstCells: RadianceGrid,
   secondCells: RadianceGrid,
   cellNoise: number,
+  isOutOfGamut: boolean,
 ): boolean {
   const logRatios = calculateLogRatios(firstCells, secondCells);
   const [low, high] = calculateInlierRange(logRatios);
@@ -27,7 +28,7 @@ export function hasMotion(
     ...[firstCells, secondCells].map((cells) => calculateSpread(cells.map(calculateLuminance))),
   );
   return (
-    Math.abs(calculateMean(logRatios)) > MAX_MEAN_LOG_RATIO ||
+    (!isOutOfGamut && Math.abs(calculateMean(logRatios)) > MAX_MEAN_LOG_RATIO) ||
     high - low >
       Math.hypot(MAX_LOG_RATIO_RANGE, RANGE_PER_NOISE * cellNoise, RANGE_PER_SPREAD * spread)
   );

@@ -39,6 +39,7 @@ export function readAmbientSignal({ auto, daylight }: FrameSet): AmbientSignal {
   const isEven = spread <= SHADOW_THRESHOLD_SPREAD;
   const noise = estimateTemporalNoise(autoGrid, daylightGrid);
   const cellNoise = noise * Math.sqrt(autoCells.length / autoGrid.length);
+  const isOutOfGamut = isFrameOutOfGamut(daylight);
   const isUnderexposed = isFrameUnderexposed(auto);
   // Other sources light a shadow, so it can differ in hue. Only the torch tells it from a pattern.
   const hasSeveralHues =
@@ -53,8 +54,8 @@ export function readAmbientSignal({ auto, daylight }: FrameSet): AmbientSignal {
       : calculatePercentile(cellLuminances, PEAK_PERCENTILE) / calculateMean(cellLuminances),
     spread: isPatterned || isUnderexposed ? 0 : spread,
     isPatterned,
-    isOutOfGamut: isFrameOutOfGamut(daylight),
+    isOutOfGamut,
     isUnderexposed,
-    hasMotion: !isUnderexposed && hasMotion(autoCells, daylightCells, cellNoise),
+    hasMotion: !isUnderexposed && hasMotion(autoCells, daylightCells, cellNoise, isOutOfGamut),
   };
 }
