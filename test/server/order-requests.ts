@@ -1,15 +1,9 @@
 import Stripe from 'stripe';
+import { CONTACT as BASE_CONTACT } from '@/test/create-order';
 
 export const WEBHOOK_SECRET = 'whsec_test';
 
-export const CONTACT = {
-  name: 'Ada Park',
-  line1: '12 Elm St',
-  city: 'Allston',
-  region: 'MA',
-  postal: '02134-1234',
-  email: 'ada@example.com',
-};
+export const CONTACT = { ...BASE_CONTACT, postal: '02134-1234' };
 
 export const ORDER_BODY = {
   colorId: 'sherwin-williams-sw-7029',

@@ -1,14 +1,6 @@
 import { US_REGION_NAMES } from '@/constants/us-regions';
+import { CONTACT } from '@/test/create-order';
 import { contactSchema } from '@/utils/orders/contact-schema';
-
-const CONTACT = {
-  name: 'Ada Park',
-  line1: '12 Elm St',
-  city: 'Allston',
-  region: 'MA',
-  postal: '02134',
-  email: 'ada@example.com',
-};
 
 describe('contactSchema', () => {
   it.each([
