@@ -1,3 +1,5 @@
+import { rejectAfterTimeout } from '@/utils/time/reject-after-timeout';
+
 /** Android leaves a picture's promise pending forever if the camera is not bound. */
 const OPERATION_TIMEOUT_MS = 5000;
 
@@ -8,15 +10,10 @@ export function waitForOperation<Result>(
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
     const handleAbort = (): void => reject(new Error('Camera operation aborted'));
-    const timeoutId = setTimeout(
-      () => reject(new Error(`Camera operation exceeded ${OPERATION_TIMEOUT_MS} ms`)),
-      OPERATION_TIMEOUT_MS,
-    );
     if (signal?.aborted) handleAbort();
     signal?.addEventListener('abort', handleAbort);
-    operation.then(resolve, reject).finally(() => {
-      clearTimeout(timeoutId);
-      signal?.removeEventListener('abort', handleAbort);
-    });
+    rejectAfterTimeout(operation, OPERATION_TIMEOUT_MS)
+      .then(resolve, reject)
+      .finally(() => signal?.removeEventListener('abort', handleAbort));
   });
 }
