@@ -22,8 +22,14 @@ export function PalettesTabScreen(): ReactNode {
   const [section, setSection] = useState<'palettes' | 'projects'>('palettes');
   const [openSheet, setOpenSheet] = useState<'menu' | 'palette' | 'project' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const openPaletteForm = (): void => setOpenSheet('palette');
-  const openProjectForm = (): void => setOpenSheet('project');
+  const openPaletteForm = (): void => {
+    setSection('palettes');
+    setOpenSheet('palette');
+  };
+  const openProjectForm = (): void => {
+    setSection('projects');
+    setOpenSheet('project');
+  };
 
   const header = (
     <SegmentedControl label="Show" options={SECTIONS} value={section} onChange={setSection} />
