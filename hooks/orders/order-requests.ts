@@ -4,11 +4,21 @@ import type { OrderResponse } from '@/types/order-api.types';
 import type { Services } from '@/types/services.types';
 import { applyOrderResponse } from '@/utils/orders/apply-order-response';
 import { classifyOrderFailure } from '@/utils/orders/classify-order-failure';
+import { isOrderPaid } from '@/utils/orders/order-stage';
 
 export type OrderServices = Pick<Services, 'api' | 'clock'>;
 
 /** `unknown-order`: the server has no such order. For a draft, its request never arrived. */
 export type RefreshResult = SubmissionResult | { readonly type: 'unknown-order' };
+
+/** The server creates no replacement for an order that is paid or being paid. */
+async function deleteReplacementDrafts(serverId: string): Promise<void> {
+  const draftIds = orderStore
+    .listRecords()
+    .filter(({ status, replacesOrderId }) => status === 'draft' && replacesOrderId === serverId)
+    .map(({ id }) => id);
+  if (draftIds.length > 0) await orderStore.deleteRecords(draftIds);
+}
 
 async function saveResponse(
   { clock }: OrderServices,
@@ -22,7 +32,8 @@ async function saveResponse(
     applyOrderResponse(record, response, clock.getNow());
 
   if (applyResponse(order) !== order) await orderStore.updateRecord(order.id, applyResponse);
-  if (order.id !== requestedOrder.id) await orderStore.deleteRecords([requestedOrder.id]);
+  if (isOrderPaid(response) || order.id !== requestedOrder.id)
+    await deleteReplacementDrafts(response.id);
   return { type: 'answered', order: orderStore.getRecord(order.id) ?? applyResponse(order) };
 }
 

@@ -35,6 +35,19 @@ it('keeps a request that never arrived, and does not send it', async () => {
   expect(services.api.createOrder).not.toHaveBeenCalled();
 });
 
+it('drops an unsent replacement once the declined order is paid', async () => {
+  const services = await createOrderServices([
+    createOrder({ status: 'failed', checkoutUrl: 'https://checkout.test/1' }),
+    createDraftOrder({ id: 'key-2', replacesOrderId: 'server-1' }),
+  ]);
+  services.api.fetchOrderByKey.mockResolvedValue(createRejection('not_found'));
+  services.api.fetchOrder.mockResolvedValue(createAnswer('paid'));
+
+  await syncOrders(services);
+
+  expect(orderStore.listRecords()).toMatchObject([{ id: 'key-1', status: 'paid' }]);
+});
+
 it('stops at the first failure', async () => {
   const services = await createOrderServices(createPaidOrders(3));
 
