@@ -83,3 +83,23 @@ describe('GET /sample-orders/:id', () => {
     expect(actual.body).toEqual({ code: 'not_found', message: 'Resource not found' });
   });
 });
+
+describe('GET /sample-orders/by-key', () => {
+  async function createAndLookUp(key) {
+    const url = await context.startServer();
+    const creation = await postOrder(url, { headers: { 'idempotency-key': key } });
+    return { creation, lookup: await getOrder(url, `by-key/${key}`) };
+  }
+
+  it('finds the order of a random UUID key', async () => {
+    const { creation, lookup } = await createAndLookUp('3f0c2a9e-7b1d-4c58-9a6e-2d4f8b1c7e05');
+
+    expect(lookup).toMatchObject({ status: 200, body: creation.body });
+  });
+
+  it('answers 404 for a guessable key', async () => {
+    const { lookup } = await createAndLookUp('order-1');
+
+    expect(lookup.status).toBe(404);
+  });
+});

@@ -12,6 +12,11 @@ import { createOrderRequestSchema } from '@/utils/orders/order-api-schemas';
 
 const MAX_ORDERS_PER_MINUTE = 120;
 
+const LOOKUP_ROUTES = [
+  ['/sample-orders/:id', 'id'],
+  ['/sample-orders/by-key/:id', 'idempotencyKey'],
+] as const;
+
 const STATUSES_BY_STATE: Record<OrderState, OrderStatus> = {
   pending: 'paying',
   open: 'paying',
@@ -79,9 +84,11 @@ export function registerOrderRoutes(
     return convertOrderToResponse(creation.order);
   });
 
-  server.get<{ Params: { id: string } }>('/sample-orders/:id', async (request, reply) => {
-    reply.header('cache-control', 'no-store');
-    const order = await applyDeadline(findSyncedOrder(dependencies, request.params.id));
-    return order ? convertOrderToResponse(order) : sendNotFound(reply);
-  });
+  for (const [path, column] of LOOKUP_ROUTES) {
+    server.get<{ Params: { id: string } }>(path, async (request, reply) => {
+      reply.header('cache-control', 'no-store');
+      const order = await applyDeadline(findSyncedOrder(dependencies, request.params.id, column));
+      return order ? convertOrderToResponse(order) : sendNotFound(reply);
+    });
+  }
 }
