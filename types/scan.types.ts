@@ -26,6 +26,8 @@ export interface Scan extends Reading {
   /** `lab` as `#RRGGBB`, limited to the sRGB gamut. */
   readonly hex: string;
   readonly usedFreeQuota: boolean;
+  /** True for a scan from a backup file, which has no free retake. */
+  readonly isImported?: boolean;
 }
 
 /** What entitles the user to the next result. `locked` opens the paywall. */

@@ -16,18 +16,19 @@ import { ShareCardSheet } from '@/components/Result/ShareCardSheet';
 import { startRetake } from '@/hooks/scan/start-retake';
 import { useBestMatch } from '@/hooks/scan/useBestMatch';
 import type { Scan } from '@/types/scan.types';
+import { hasFreeRetake } from '@/utils/scan/has-free-retake';
 
 export function ScanResult({ scan }: { readonly scan: Scan }): ReactNode {
   const match = useBestMatch(scan);
   const [isShareOpen, setIsShareOpen] = useState(false);
-  const isRough = !scan.isCalibrated;
+  const canRetake = hasFreeRetake(scan);
   const paintActions = (
-    <PaintActions colorId={match.color.id} scanId={scan.id} isSecondary={isRough} />
+    <PaintActions colorId={match.color.id} scanId={scan.id} isSecondary={canRetake} />
   );
 
   return (
     <DetailScreen
-      title={isRough ? 'Rough match' : 'Your match'}
+      title={scan.isCalibrated ? 'Your match' : 'Rough match'}
       action={
         <CircleButton
           icon="share-outline"
@@ -36,7 +37,7 @@ export function ScanResult({ scan }: { readonly scan: Scan }): ReactNode {
         />
       }
       footer={
-        isRough ? (
+        canRetake ? (
           <Button
             label="Retake with white paper"
             icon="contrast"
@@ -61,7 +62,7 @@ export function ScanResult({ scan }: { readonly scan: Scan }): ReactNode {
           />
         )}
         <SwatchNotice />
-        {isRough && paintActions}
+        {canRetake && paintActions}
         <ClosestPaints scan={scan} />
         <CrossReferenceList color={match.color} />
         <PaintTools colorId={match.color.id} scanId={scan.id} />

@@ -1,4 +1,5 @@
-import type { Reading } from '@/types/scan.types';
+import type { Scan } from '@/types/scan.types';
+import { hasFreeRetake } from '@/utils/scan/has-free-retake';
 
 interface ReadingQuality {
   readonly level: 1 | 2 | 3;
@@ -7,16 +8,14 @@ interface ReadingQuality {
 }
 
 /** How far the reading can be trusted. ΔE cannot say: some paint is near even a wrong reading. */
-export function describeReadingQuality({
-  method,
-  lightState,
-  isCalibrated,
-}: Reading): ReadingQuality {
+export function describeReadingQuality(scan: Scan): ReadingQuality {
+  const { method, lightState, isCalibrated } = scan;
   if (!isCalibrated) {
+    const retakeNote = hasFreeRetake(scan) ? ' Your retake is free.' : '';
     return {
       level: 1,
       label: 'Low',
-      explanation: 'Without white paper it can be several shades off. Your retake is free.',
+      explanation: `Without white paper it can be several shades off.${retakeNote}`,
     };
   }
   if (method === 'ambient') {
