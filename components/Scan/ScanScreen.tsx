@@ -10,9 +10,10 @@ export function ScanScreen(): ReactNode {
   const { permission, requestAccess } = useCameraPermission();
   const { isInFront } = useScanLifecycle();
   const cameraStatus = useScanSessionStore((session) => session.cameraStatus);
-  useCatalogWarmUp(cameraStatus === 'ready');
+  const lacksPermission = permission === 'undetermined' || permission === 'denied';
+  useCatalogWarmUp(lacksPermission || cameraStatus !== 'starting');
 
-  if (permission === 'undetermined' || permission === 'denied') {
+  if (lacksPermission) {
     return <CameraUnavailable reason={permission} onResolve={requestAccess} />;
   }
   if (cameraStatus === 'failed' || cameraStatus === 'unsupported') {

@@ -3,9 +3,11 @@ import { useCatalogStore } from '@/store/catalog-store';
 import type { Catalog } from '@/types/catalog.types';
 import { getPaintIndex } from '@/utils/catalog/get-paint-index';
 import { getPaintLabs } from '@/utils/catalog/get-paint-labs';
+import { getRowIndexById } from '@/utils/catalog/get-row-index-by-id';
 import { loadBundledCatalog } from '@/utils/catalog/load-bundled-catalog';
+import { getNameIndex } from '@/utils/catalog/search/get-name-index';
 
-/** Parses and indexes the catalog in idle time, so that the first Result does not have to. */
+/** Parses and indexes the catalog in idle time, so that the first Result or search does not have to. */
 export function useCatalogWarmUp(isEnabled: boolean): void {
   const downloadedCatalog = useCatalogStore((state) => state.downloadedCatalog);
 
@@ -16,6 +18,8 @@ export function useCatalogWarmUp(isEnabled: boolean): void {
       getCatalog,
       () => getPaintLabs(getCatalog().paints),
       () => getPaintIndex(getCatalog()),
+      () => getRowIndexById(getCatalog().paints),
+      () => getNameIndex(getCatalog().paints),
     ]);
   }, [downloadedCatalog, isEnabled]);
 }
