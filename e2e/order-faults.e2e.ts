@@ -117,7 +117,7 @@ test('after the app is killed on the payment page, Pay reopens the same page', a
   const checkoutUrl = await page.locator('iframe').getAttribute('src');
 
   await page.goto('/orders');
-  await app.tapButton(/Awaiting payment/);
+  await app.tapButton(/Payment due/);
   await app.tapButton('Finish order');
   await form.tapPay();
 

@@ -28,9 +28,14 @@ export function OrderCard({ order }: { readonly order: SampleOrder }): ReactNode
           <AppText variant="headline" numberOfLines={2}>
             {paint.name}
           </AppText>
-          <AppText variant="caption" color={COLORS.textSecondary}>
-            {[format(order.createdAt, 'PP'), order.orderNumber].filter(Boolean).join(' · ')}
-          </AppText>
+          <View style={styles.details}>
+            <AppText variant="caption" color={COLORS.textSecondary}>
+              {format(order.createdAt, 'PP')}
+            </AppText>
+            <AppText variant="captionStrong" color={COLORS.textSecondary}>
+              {order.orderNumber}
+            </AppText>
+          </View>
           <View style={styles.badge}>
             <Badge {...ORDER_STAGE_TEXT[getOrderStage(order)].badge} />
           </View>
@@ -44,5 +49,6 @@ export function OrderCard({ order }: { readonly order: SampleOrder }): ReactNode
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
   text: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   badge: { alignItems: 'flex-start', marginTop: 6 },
 });

@@ -9,6 +9,7 @@ import { ORDER_STAGE_TEXT } from '@/components/Orders/order-stage-text';
 import { SampleSwatch } from '@/components/Orders/SampleSwatch';
 import { AppText } from '@/components/Text/AppText';
 import { COLORS, RADII, SPACING } from '@/constants/design';
+import { openColorScreen } from '@/hooks/open-color-screen';
 import { useOrderedPaint } from '@/hooks/orders/useOrderedPaint';
 import type { SampleOrder } from '@/types/order.types';
 import { formatPrice } from '@/utils/orders/format-price';
@@ -53,6 +54,7 @@ export function OrderStatusCard({ order }: { readonly order: SampleOrder }): Rea
         title={paint.name}
         subtitle={paint.subtitle}
         value={formatPrice(order.amountCents)}
+        onPress={() => openColorScreen(order.colorId, order.scanId)}
       />
       <ListRow title={format(order.createdAt, 'PP')} trailing={<Badge {...badge} />} />
     </RowGroup>

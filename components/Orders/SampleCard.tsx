@@ -34,7 +34,7 @@ export function SampleCard({ color, scan }: SampleCardProps): ReactNode {
           </AppText>
           <AppText variant="title">{color.name}</AppText>
           <AppText variant="caption" color={COLORS.textSecondary}>
-            {formatColorSubtitle(color)}
+            {formatColorSubtitle(color).replace(' · ', '\n')}
           </AppText>
         </View>
       </View>

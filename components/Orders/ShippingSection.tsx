@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useFormState, type UseFormReturn } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { TextButton } from '@/components/Button/TextButton';
 import { Badge } from '@/components/Chip/Badge';
 import { SectionHeader } from '@/components/Layout/SectionHeader';
@@ -26,7 +27,9 @@ export function ShippingSection({
   return (
     <>
       <SectionHeader title="Ship to">
-        <Badge label="Ships within the US" icon="cube" />
+        <View style={styles.badge}>
+          <Badge label="Ships within the US" icon="cube" />
+        </View>
       </SectionHeader>
       {summaryContact ? (
         <ContactSummary contact={summaryContact}>
@@ -42,3 +45,7 @@ export function ShippingSection({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: { maxWidth: '60%' },
+});

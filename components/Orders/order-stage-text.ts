@@ -19,7 +19,7 @@ export const ORDER_STAGE_TEXT: Record<OrderStage, OrderStageText> = {
     resumeLabel: 'Finish order',
   },
   'awaiting-card': {
-    badge: { label: 'Awaiting payment', icon: 'card', tone: 'warning' },
+    badge: { label: 'Payment due', icon: 'card', tone: 'warning' },
     title: 'Almost there',
     message: 'Your payment isn’t finished. Complete it and we’ll get your sample ready.',
     resumeLabel: 'Finish order',
@@ -50,6 +50,6 @@ export const ORDER_STAGE_TEXT: Record<OrderStage, OrderStageText> = {
   shipped: {
     badge: { label: 'Shipped', icon: 'cube', tone: 'accent' },
     title: 'It’s on its way',
-    message: 'Stick it on your wall, and check it by day and by lamplight before you buy.',
+    message: 'Stick it on your wall, and check it by day and by lamplight.',
   },
 };

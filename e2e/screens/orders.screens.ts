@@ -125,7 +125,7 @@ test('order list and statuses', async ({ app, page }) => {
   }
 
   const heldRoute = new Promise((resolve) => page.route(STATUS_URL_PATTERN, resolve, { times: 1 }));
-  await app.tapButton(/Awaiting payment/);
+  await app.tapButton(/Payment due/);
   await expect(app.getText('Checking your payment…')).toBeVisible();
   await app.captureScreen('order-checking');
   await answerStatus(await heldRoute);

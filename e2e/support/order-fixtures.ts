@@ -9,7 +9,7 @@ import { spawnEntry } from '@/test/server/spawn-entry';
 export const FORM_PATH = `/order-sample?colorId=${COLOR_ID}`;
 export const ORDERS_URL_PATTERN = /\/sample-orders$/;
 
-export const FIELD_LABELS = {
+const FIELD_LABELS = {
   name: 'Full name',
   line1: 'Street address',
   city: 'City',

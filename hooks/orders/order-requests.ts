@@ -9,7 +9,7 @@ import { isOrderPaid } from '@/utils/orders/order-stage';
 export type OrderServices = Pick<Services, 'api' | 'clock'>;
 
 /** `unknown-order`: the server has no such order. For a draft, its request never arrived. */
-export type RefreshResult = SubmissionResult | { readonly type: 'unknown-order' };
+type RefreshResult = SubmissionResult | { readonly type: 'unknown-order' };
 
 /** The server creates no replacement for an order that is paid or being paid. */
 async function deleteReplacementDrafts(serverId: string): Promise<void> {

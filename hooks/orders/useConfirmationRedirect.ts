@@ -1,4 +1,4 @@
-import { router, useIsFocused, useNavigation } from 'expo-router';
+import { router, useIsFocused, useNavigation, useRoute } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useRecords } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
@@ -9,6 +9,7 @@ import { isOrderPaid } from '@/utils/orders/order-stage';
 export function useConfirmationRedirect(colorId: string): void {
   const { haptics } = useServices();
   const navigation = useNavigation();
+  const routeKey = useRoute().key;
   const isFocused = useIsFocused();
   const paidOrderIds = useRecords(orderStore)
     .filter((order) => order.colorId === colorId && isOrderPaid(order))
@@ -28,8 +29,8 @@ export function useConfirmationRedirect(colorId: string): void {
     }
     // The return link has already opened the confirmation, so the form only leaves the stack.
     navigation.dispatch((state) => {
-      const routes = state.routes.filter(({ name }) => name !== 'order-sample');
+      const routes = state.routes.filter(({ key }) => key !== routeKey);
       return { type: 'RESET', payload: { ...state, routes, index: routes.length - 1 } };
     });
-  }, [isFocused, navigation, orderId]);
+  }, [isFocused, navigation, orderId, routeKey]);
 }

@@ -3,7 +3,7 @@ import { syncOrders } from '@/hooks/orders/sync-orders';
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { useServices } from '@/hooks/useServices';
 
-export interface OrderSync {
+interface OrderSync {
   readonly isSyncing: boolean;
   readonly hasFailed: boolean;
   readonly startSync: () => void;

@@ -5,7 +5,7 @@ import { getOrderStage } from '@/utils/orders/order-stage';
 
 const REPEAT_WINDOW_MS = 10 * 60 * 1000;
 
-export type OrderStep =
+type OrderStep =
   /** Ask the buyer, then create. `order` is the recent purchase. */
   | { readonly action: 'confirm-repeat'; readonly order: SampleOrder }
   /** Send the input under a new key. */
