@@ -1,10 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/components/Icon/Icon';
-import { IconCircle } from '@/components/Icon/IconCircle';
-import { Sheet } from '@/components/Sheet/Sheet';
+import { IconSheet } from '@/components/Sheet/IconSheet';
 import { AppText } from '@/components/Text/AppText';
-import { COLORS, SPACING, type Tone } from '@/constants/design';
+import { COLORS, type Tone } from '@/constants/design';
 import { useScanAccess } from '@/hooks/scan/useScanAccess';
 import { dismissPrompt } from '@/store/scan-session-store';
 import type { ScanAccess } from '@/types/scan.types';
@@ -33,30 +31,10 @@ export function PromptSheet({
   children,
 }: PromptSheetProps): ReactNode {
   const quotaNote = QUOTA_NOTES[useScanAccess()];
-  const header = (
-    <View style={styles.header}>
-      <IconCircle icon={icon} size={52} tone={tone} />
-      <View style={styles.titles}>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
-          {title}
-        </AppText>
-        {!!quotaNote && (
-          <AppText variant="caption" color={COLORS.textSecondary}>
-            {quotaNote}
-          </AppText>
-        )}
-      </View>
-    </View>
-  );
   return (
-    <Sheet title={title} header={header} onClose={dismissPrompt}>
+    <IconSheet title={title} subtitle={quotaNote} icon={icon} tone={tone} onClose={dismissPrompt}>
       <AppText color={COLORS.textSecondary}>{message}</AppText>
       {children}
-    </Sheet>
+    </IconSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  titles: { flex: 1 },
-});

@@ -10,20 +10,27 @@ export async function deleteLogoFile(files: Files, fileName: string | undefined)
     .catch((error) => console.warn(`Deleting ${fileName} failed`, error));
 }
 
-/** Writes a new file and then the record, so that a failure at any step keeps the previous logo. */
-export async function saveClientLogo(
+/** Writes a new file, then passes its name to `saveRecord`. If that rejects, the file is deleted. */
+export async function saveLogoFile(
   files: Files,
-  projectId: string,
   pngBase64: string,
+  saveRecord: (fileName: string) => Promise<void>,
 ): Promise<void> {
   const fileName = `logo-${createUuid()}.png`;
   await files.writeFile(fileName, pngBase64, 'base64');
   try {
-    await replaceLogoFileName(files, projectId, fileName);
+    await saveRecord(fileName);
   } catch (error) {
     await deleteLogoFile(files, fileName);
     throw error;
   }
+}
+
+/** A failure at any step keeps the previous logo. */
+export function saveClientLogo(files: Files, projectId: string, pngBase64: string): Promise<void> {
+  return saveLogoFile(files, pngBase64, (fileName) =>
+    replaceLogoFileName(files, projectId, fileName),
+  );
 }
 
 export function removeClientLogo(files: Files, projectId: string): Promise<void> {
