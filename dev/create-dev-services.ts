@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { hydrateDevStores } from '@/dev/create-dev-store';
 import { createPreviewServices } from '@/dev/create-preview-services';
 import { useDeviceSettings } from '@/dev/device-settings';
+import { fakeBilling } from '@/dev/fakeBilling';
 import { fakeClock } from '@/dev/fakeClock';
 import type { Services } from '@/types/services.types';
 
@@ -16,6 +17,7 @@ export async function createDevServices(): Promise<Services> {
   const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
   return {
     ...createDeviceServices(`http://${hostname}:${apiPort}`),
+    billing: fakeBilling,
     clock: fakeClock,
   };
 }
