@@ -10,7 +10,7 @@ export const timestampSchema = z.iso.datetime();
 /** A name that the user may leave empty. Whitespace is collapsed, and an emoji counts once. */
 export const optionalNameSchema = z
   .string()
-  .overwrite((text) => text.replace(/\s+/g, ' ').trim())
+  .overwrite((text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim())
   .refine(
     (text) => [...text].length <= MAX_NAME_LENGTH,
     `Use ${MAX_NAME_LENGTH} characters or fewer.`,
