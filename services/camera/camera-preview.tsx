@@ -6,6 +6,9 @@ import type { CameraPreviewProps } from '@/types/camera.types';
 import type { Size } from '@/types/image.types';
 import { calculateViewfinderRect } from '@/utils/camera/calculate-viewfinder-rect';
 
+/** On Android a camera that is busy or disabled emits neither `onCameraReady` nor `onMountError`. */
+const START_TIMEOUT_MS = 10_000;
+
 interface SessionPreviewProps extends CameraPreviewProps {
   /** Makes `session` the one that captures use, until the returned function is called. */
   readonly attachSession: (session: CameraSession) => () => void;
@@ -30,6 +33,12 @@ export function CameraPreview({
 
   const reportReady = useEffectEvent(onReady);
   const reportError = useEffectEvent(onError);
+  useEffect(() => {
+    if (isRunning) return;
+    const timeoutId = setTimeout(() => reportError(), START_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isRunning]);
+
   useEffect(() => {
     if (!isRunning || !viewRef.current) return;
     let isMounted = true;

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import sharp from 'sharp';
 import { createCamera } from '@/services/camera/create-camera';
 import { cacheFiles } from '@/test/device/cache-files';
@@ -15,13 +15,19 @@ jest.mock('@/services/delete-temporary-file', () =>
 
 const RETICLE = { x: 125, y: 330, width: 140, height: 140 };
 
-async function mountCamera() {
+function renderPreview() {
   const camera = createCamera();
   const onReady = jest.fn();
-  render(<camera.Preview reticle={RETICLE} onReady={onReady} onError={jest.fn()} />);
+  const onError = jest.fn();
+  render(<camera.Preview reticle={RETICLE} onReady={onReady} onError={onError} />);
   fireEvent(screen.getByTestId('camera-preview'), 'layout', {
     nativeEvent: { layout: { width: 390, height: 844 } },
   });
+  return { camera, onReady, onError };
+}
+
+async function mountCamera() {
+  const { camera, onReady } = renderPreview();
   await waitFor(() => expect(onReady).toHaveBeenCalled(), { timeout: 30_000 });
   return camera;
 }
@@ -52,6 +58,28 @@ function createSolidImage(width: number, height: number, background: string) {
 }
 
 beforeEach(resetPhone);
+
+describe('the start timeout', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it('reports an error if the camera has not opened after 10 s', async () => {
+    phone.isCameraBusy = true;
+    const { onError } = renderPreview();
+
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+    expect(onError).toHaveBeenCalledTimes(1);
+  });
+
+  it('ends once the camera has opened', async () => {
+    const { onError } = renderPreview();
+
+    await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+    expect(onError).not.toHaveBeenCalled();
+  });
+});
 
 describe('a frame', () => {
   it.each([
@@ -88,7 +116,8 @@ describe('a frame', () => {
 
     const { frame } = await captureMeterSample();
 
-    expect([...frame.rgb.slice(0, 3)]).toEqual([172, 107, 82]);
+    // The 8-bit P3 pixel is (163, 110, 86), which culori converts to (172.2, 107.0, 81.2).
+    expect([...frame.rgb.slice(0, 3)]).toEqual([172, 107, 81]);
   });
 
   it('reports the sRGB tone curve where the camera has it', async () => {

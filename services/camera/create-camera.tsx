@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
-import { Camera as ExpoCamera } from 'expo-camera';
 import { CameraPreview } from '@/services/camera/camera-preview';
 import { captureFrame, MissingExposureError } from '@/services/camera/capture-frame';
+import { createPermissionControls } from '@/services/camera/create-permission-controls';
 import type { CameraSession } from '@/services/camera/open-camera-session';
 import type { Camera, CaptureFailure, FrameSetResult } from '@/types/camera.types';
 
@@ -44,8 +44,7 @@ export function createCamera(): Camera {
 
   return {
     Preview: (props) => <CameraPreview {...props} attachSession={attachSession} />,
-    getPermission: async () => (await ExpoCamera.getCameraPermissionsAsync()).status,
-    requestPermission: async () => (await ExpoCamera.requestCameraPermissionsAsync()).status,
+    ...createPermissionControls(),
 
     captureMeterSample: () =>
       runCapture(async (session, signal) => ({

@@ -19,6 +19,7 @@ export const ANDROID_EXIF = {
 function createPhoneState() {
   return {
     capabilities: { hasTorch: true, canFixWhiteBalance: true, hasSrgbToneCurve: false },
+    isCameraBusy: false,
     isTorchOn: false,
     isWhiteBalanceFixed: false,
     isTakingPicture: false,
@@ -60,7 +61,7 @@ export class CameraView extends Component<{
 }> {
   componentDidMount() {
     phone.viewStyle = this.props.style;
-    this.props.onCameraReady();
+    if (!phone.isCameraBusy) this.props.onCameraReady();
   }
 
   componentDidUpdate() {
