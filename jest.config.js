@@ -14,6 +14,14 @@ const nodeOptions = {
   sandboxInjectedGlobals: ['Math'],
 };
 
+const expoOptions = {
+  ...sharedOptions,
+  setupFiles: ['<rootDir>/test/mock-native-modules.ts'],
+  transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(uuid|'),
+  ),
+};
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -24,14 +32,26 @@ module.exports = {
     },
     { ...nodeOptions, displayName: 'server', testMatch: ['<rootDir>/server/**/*.spec.ts'] },
     {
-      ...sharedOptions,
+      ...expoOptions,
       displayName: 'app',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/{hooks,services}/**/*.spec.ts', '<rootDir>/**/*.spec.tsx'],
-      setupFiles: ['<rootDir>/test/mock-native-modules.ts'],
-      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-        pattern.replace('(?!(', '(?!(uuid|'),
-      ),
+    },
+    {
+      ...expoOptions,
+      displayName: 'android',
+      preset: 'jest-expo/android',
+      // Unlike the default preset, this one expects a Babel configuration file.
+      transform: {
+        '\\.[jt]sx?$': [
+          'babel-jest',
+          {
+            presets: ['babel-preset-expo'],
+            caller: { name: 'metro', bundler: 'metro', platform: 'android' },
+          },
+        ],
+      },
+      testMatch: ['<rootDir>/bootstrap/*.spec.tsx'],
     },
   ],
 };

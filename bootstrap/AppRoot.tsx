@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { routeContext } from '@/bootstrap/route-context';
 import { useStartup } from '@/bootstrap/useStartup';
 import { FailureScreen } from '@/components/App/FailureScreen';
 import { ServicesContext } from '@/context/services-context';
@@ -13,7 +14,6 @@ import type { Services } from '@/types/services.types';
 void preventAutoHideAsync();
 
 const queryClient = new QueryClient();
-const routeContext = require.context('../app', true, /\.tsx$/);
 
 function RenderFailure({ resetErrorBoundary }: FallbackProps): ReactNode {
   return (
