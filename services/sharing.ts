@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { v4 as createUuid } from 'uuid';
 import type { SharedFile, Sharing } from '@/types/device.types';
 import { sanitizeFileName } from '@/utils/text/sanitize-file-name';
 
@@ -9,12 +10,21 @@ const UTI_BY_MIME_TYPE: Record<SharedFile['mimeType'], string> = {
   'application/json': 'public.json',
 };
 
+let hasPurgedEarlierShares = false;
+
+/** The receiving app may read a file long after the sheet closes, so only a later launch deletes it. */
+function createShareDirectory(): Directory {
+  const parentDirectory = new Directory(Paths.cache, 'shared');
+  if (!hasPurgedEarlierShares && parentDirectory.exists) parentDirectory.delete();
+  hasPurgedEarlierShares = true;
+  const directory = new Directory(parentDirectory, createUuid());
+  directory.create({ intermediates: true });
+  return directory;
+}
+
 export const sharing: Sharing = {
   async shareFile({ fileName, mimeType, content, encoding }) {
-    // The receiving app may read the file after the sheet closes, so the next share deletes it.
-    const directory = new Directory(Paths.cache, 'shared');
-    if (directory.exists) directory.delete();
-    directory.create();
+    const directory = createShareDirectory();
     const file = new File(directory, sanitizeFileName(fileName));
     file.create();
     file.write(content, { encoding });
