@@ -1,6 +1,7 @@
 import * as ImagePicker from 'expo-image-picker';
 import sharp from 'sharp';
 import { createPhotos } from '@/services/create-photos';
+import { createPhotoImage } from '@/test/create-photo-image';
 import { cacheFiles, deleteTemporaryFile, writeCacheFile } from '@/test/device/cache-files';
 import { loadBundledCatalog } from '@/utils/catalog/load-bundled-catalog';
 import { extractPalette } from '@/utils/palettes/extract-palette';
@@ -45,6 +46,19 @@ it('turns a large rotated picture upright at 1,600 px', async () => {
   const content = await createImage(4000, 3000).withMetadata({ orientation: 6 }).jpeg().toBuffer();
 
   expect(await pickFile(content)).toMatchObject({ photo: { width: 1200, height: 1600 } });
+});
+
+it('reassembles every pixel of a photo that is decoded in several strips', async () => {
+  const { width, height, data } = createPhotoImage(1, 333, 257);
+  const { photo } = await pickFile(
+    await sharp(data, { raw: { width, height, channels: 4 } })
+      .png()
+      .toBuffer(),
+  );
+
+  const actual = await photos.readPixels(photo, 800);
+
+  expect(Buffer.compare(Buffer.from(actual.data), Buffer.from(data))).toBe(0);
 });
 
 it('reports a file that is no picture as unreadable', async () => {

@@ -1,8 +1,8 @@
 import { SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { readPhotoPixels } from '@/services/read-photo-pixels';
 import { transformImage } from '@/services/transform-image';
 import type { Photo, Photos, PickPhotoResult } from '@/types/image.types';
-import { decodePng } from '@/utils/image/decode-png';
 import { limitSize } from '@/utils/image/limit-size';
 
 const MAX_PHOTO_SIDE_PX = 1600;
@@ -40,7 +40,7 @@ export function createPhotos(deleteTemporaryFile: (uri: string) => void): Photos
   return {
     pickPhoto: (source) => pickPhoto(source).catch(() => ({ status: 'unreadable' })),
     encodePng,
-    readPixels: async (photo, maxSidePx) => decodePng(await encodePng(photo, maxSidePx)),
+    readPixels: (photo, maxSidePx) => readPhotoPixels(photo, maxSidePx, deleteTemporaryFile),
     discardPhoto: (photo) => deleteTemporaryFile(photo.uri),
   };
 }
