@@ -16,8 +16,6 @@ export const ASSUMED_TORCH_LUX = 325;
 export const CARD_REFLECTANCE = 0.85;
 /** The whitest paint reflects 1.1 times as much as the card; the rest allows for exposure error. */
 export const MAX_SURFACE_TO_CARD_RATIO = 1.3;
-/** The reflectance that the light check assumes of an unknown surface. */
-export const ASSUMED_SURFACE_REFLECTANCE = 0.25;
 
 /** The white balance of the `daylight` and `torch` frames. */
 export const FIXED_WHITE_BALANCE_KELVIN = 5500;
@@ -27,6 +25,10 @@ export const METER_CONSTANT = 12.5;
 export const MIDDLE_GRAY = 0.18;
 /** A floor for divisors and logarithms, in cd/m², far below what a phone can record. */
 export const MIN_RADIANCE = 1e-6;
+
+/** A channel at or past one of these values is clipped. */
+export const MAX_BLACK_BYTE = 2;
+export const MIN_WHITE_BYTE = 254;
 
 export const CELLS_PER_SIDE = 4;
 /** Deviating pixels up to this share of the reticle are a scuff or a glint; more are a pattern. */

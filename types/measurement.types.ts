@@ -32,6 +32,13 @@ export type CalibrationResult =
     }
   | { readonly status: 'rejected'; readonly reason: CardRejectionReason };
 
+/** The color of a light as the phone records it. */
+export interface LightColor {
+  readonly kelvin: number;
+  /** The distance from the Planckian locus; positive toward green. */
+  readonly duv: number;
+}
+
 export interface LightMetrics {
   readonly cctKelvin: number;
   readonly illuminanceLux: number;

@@ -1,46 +1,47 @@
+import { DIM_THRESHOLD_LUX } from '@/constants/measurement';
 import type { Lab } from '@/types/color.types';
 import type { AmbientSignal } from '@/types/measurement.types';
+import { calculateCct } from '@/utils/color/calculate-cct';
 import { convertXyzToLab } from '@/utils/color/convert-lab';
-import { convertLabToLch } from '@/utils/color/convert-lch';
 import {
   calculateReflectance,
   estimateReflectance,
 } from '@/utils/measurement/calculate-reflectance';
-import { classifyLight } from '@/utils/measurement/classify-light';
-import { correctLedSpectrum, estimateLedStrength } from '@/utils/measurement/correct-led-spectrum';
-import { estimateLight } from '@/utils/measurement/estimate-light';
-import { interpolateVectors } from '@/utils/measurement/vector-math';
+import { correctLightSpectrum } from '@/utils/measurement/correct-light-spectrum';
+import { estimateCardXyz } from '@/utils/measurement/estimate-card-xyz';
+import {
+  estimateLuxWithoutCard,
+  removeFixedWhiteBalance,
+} from '@/utils/measurement/estimate-light';
+import { interpolateLabs } from '@/utils/measurement/interpolate-labs';
 
 const ASSUMED_ROOM_LUX = 250;
 const ASSUMED_DIM_LUX = 15;
-/** Restores some of the paint's color that auto white balance took for the light's. */
-const DAYLIGHT_FRAME_WEIGHT = 0.3;
+/** Auto white balance takes some of the paint's color for the light's, and removes it. */
+const AUTO_CHROMA_GAIN = 1.13;
+/** The `auto` frames' share of a* and b*. It is small because their white balance drifts. */
+const AUTO_CHROMA_WEIGHT = 0.22;
 
 /** The surface's color from the torch-off frames, relative to `card` when there is one. */
 export function calculateAmbientLab(surface: AmbientSignal, card: AmbientSignal | null): Lab {
   if (!card) return estimateLabWithoutCard(surface);
 
-  const ledStrength = estimateLedStrength(estimateLight(surface, card).cctKelvin);
-  return correctLedSpectrum(calculateLabWithCard(surface, card), ledStrength);
+  const lightColor = calculateCct(removeFixedWhiteBalance(card.xyz));
+  const cardXyz = estimateCardXyz(lightColor.kelvin);
+  const daylightLab = convertXyzToLab(calculateReflectance(surface.xyz, card.xyz, cardXyz));
+  const autoLab = convertXyzToLab(calculateReflectance(surface.autoXyz, card.autoXyz, cardXyz));
+  // At a fixed white balance, warm light pushes yellow and red paint out of the sRGB gamut.
+  const chromaWeight = surface.isOutOfGamut ? 1 : AUTO_CHROMA_WEIGHT;
+  const lab = interpolateLabs(daylightLab, restoreChroma(autoLab), 0.5, chromaWeight);
+  return correctLightSpectrum(lab, lightColor);
 }
 
-function calculateLabWithCard(surface: AmbientSignal, card: AmbientSignal): Lab {
-  const lab = convertXyzToLab(calculateReflectance(surface.xyz, card.xyz));
-  if (!surface.isOutOfGamut) return lab;
-
-  // At a fixed white balance, warm light pushes yellow paint out of the sRGB gamut. Clipping and
-  // auto white balance both remove chroma, so the more saturated reading is the better one.
-  const autoLab = convertXyzToLab(calculateReflectance(surface.autoXyz, card.autoXyz));
-  return convertLabToLch(autoLab).C > convertLabToLch(lab).C ? { ...autoLab, L: lab.L } : lab;
+function estimateLabWithoutCard({ autoXyz }: AmbientSignal): Lab {
+  const isDim = estimateLuxWithoutCard(autoXyz) < DIM_THRESHOLD_LUX;
+  const reflectance = estimateReflectance(autoXyz, isDim ? ASSUMED_DIM_LUX : ASSUMED_ROOM_LUX);
+  return restoreChroma(convertXyzToLab(reflectance));
 }
 
-function estimateLabWithoutCard(surface: AmbientSignal): Lab {
-  const lightState = classifyLight(estimateLight(surface, null));
-  const xyz =
-    lightState === 'good'
-      ? interpolateVectors(surface.autoXyz, surface.xyz, DAYLIGHT_FRAME_WEIGHT)
-      : surface.autoXyz;
-  return convertXyzToLab(
-    estimateReflectance(xyz, lightState === 'dim' ? ASSUMED_DIM_LUX : ASSUMED_ROOM_LUX),
-  );
+function restoreChroma({ L, a, b }: Lab): Lab {
+  return { L, a: a * AUTO_CHROMA_GAIN, b: b * AUTO_CHROMA_GAIN };
 }

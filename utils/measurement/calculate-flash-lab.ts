@@ -5,43 +5,42 @@ import {
   SHADOW_THRESHOLD_SPREAD,
 } from '@/constants/measurement';
 import type { Lab } from '@/types/color.types';
-import type { FlashSignals, TorchCalibration } from '@/types/measurement.types';
+import type { FlashSignals, LightColor, TorchCalibration } from '@/types/measurement.types';
 import { adaptXyz } from '@/utils/color/adapt-xyz';
 import { calculateDeltaE } from '@/utils/color/calculate-delta-e';
 import { convertChromaticityToXyz } from '@/utils/color/convert-chromaticity';
 import { convertXyzToLab } from '@/utils/color/convert-lab';
+import { clampValue } from '@/utils/math/clamp-value';
 import { calculateAmbientLab } from '@/utils/measurement/calculate-ambient-lab';
 import {
   calculateReflectance,
   estimateReflectance,
 } from '@/utils/measurement/calculate-reflectance';
-import { correctLedSpectrum, estimateLedStrength } from '@/utils/measurement/correct-led-spectrum';
+import { correctLightSpectrum } from '@/utils/measurement/correct-light-spectrum';
+import { NEUTRAL_CARD_XYZ } from '@/utils/measurement/estimate-card-xyz';
 import { estimateLight } from '@/utils/measurement/estimate-light';
 import { estimateTorchRatio } from '@/utils/measurement/estimate-torch-ratio';
+import { interpolateLabs } from '@/utils/measurement/interpolate-labs';
 import { scaleVector } from '@/utils/measurement/vector-math';
 
 /** A 5000 K white LED, as a phone records it at the fixed white balance. */
 const NOMINAL_TORCH: TorchCalibration = { x: 0.325, y: 0.36 };
+/** Every torch is a white LED, and a weak one's measured color is too noisy to improve on this. */
+const TORCH_COLOR: LightColor = { kelvin: 5000, duv: 0.018 };
 
-/** The share of an apparent change in torch brightness that is corrected, in log space. */
-const TORCH_RATIO_WEIGHT = 0.8;
-/** The ambient reading's share of a* and b*. Two lights' spectral errors partly cancel. */
-const AMBIENT_CHROMA_WEIGHT = 0.35;
+/** The largest log ratio of torch to ambient lightness that exposure errors explain. */
+const MAX_EXPOSURE_LOG_ERROR = 0.17;
 /** More than the spectra of two white lights can shift one paint. */
 const MAX_DISAGREEMENT_DELTA_E = 15;
-const NO_CARD_LIGHTNESS_WEIGHT = 0.3;
-const NO_CARD_CHROMA_WEIGHT = 0.15;
+const MAX_SHADOW_LOG_RATIO = 0.1;
+const NO_CARD_AMBIENT_WEIGHT = 0.3;
 
 /** The surface's color under the torch, relative to the card at about the same distance. */
 export function calculateFlashLab(surface: FlashSignals, card: FlashSignals): Lab {
   const torchLab = calculateTorchLab(surface, card);
-  if (!isAmbientUsable(surface, card) || surface.ambient.isOutOfGamut) return torchLab;
-  return blendLabs(
-    torchLab,
-    calculateAmbientLab(surface.ambient, card.ambient),
-    0,
-    AMBIENT_CHROMA_WEIGHT,
-  );
+  if (!isAmbientUsable(surface, card)) return torchLab;
+  const ambientLab = calculateAmbientLab(surface.ambient, card.ambient);
+  return interpolateLabs(torchLab, ambientLab, 0, 1 - calculateTorchWeight(surface, card));
 }
 
 /** A rough color under the torch, without a card. */
@@ -54,10 +53,10 @@ export function estimateFlashLab(
     adaptXyz(surface.torch.xyz, torchWhite, D65_WHITE),
     ASSUMED_TORCH_LUX,
   );
-  const torchLab = correctLedSpectrum(convertXyzToLab(reflectance), 1);
+  const torchLab = correctLightSpectrum(convertXyzToLab(reflectance), TORCH_COLOR);
   if (!isAmbientUsable(surface, null)) return torchLab;
   const ambientLab = calculateAmbientLab(surface.ambient, null);
-  return blendLabs(torchLab, ambientLab, NO_CARD_LIGHTNESS_WEIGHT, NO_CARD_CHROMA_WEIGHT);
+  return interpolateLabs(torchLab, ambientLab, NO_CARD_AMBIENT_WEIGHT, NO_CARD_AMBIENT_WEIGHT);
 }
 
 /** True when the torch frame shows another color than the ambient frames. */
@@ -70,14 +69,29 @@ export function hasColorChanged(surface: FlashSignals, card: FlashSignals): bool
 function calculateTorchLab(surface: FlashSignals, card: FlashSignals): Lab {
   // Moving the phone by 1 cm changes the torch's light by 10%, and the room's not at all.
   const torchRatio = estimateTorchRatio(surface, card);
-  const cardXyz = scaleVector(card.torch.xyz, (torchRatio ?? 1) ** TORCH_RATIO_WEIGHT);
-  const lab = convertXyzToLab(calculateReflectance(surface.torch.xyz, cardXyz));
-  const correctedLab = correctLedSpectrum(lab, 1);
+  const logRatio = Math.log(torchRatio ?? 1);
+  const ambientLogError =
+    calculateTorchWeight(surface, card) *
+    clampValue(logRatio, -MAX_EXPOSURE_LOG_ERROR, MAX_EXPOSURE_LOG_ERROR);
+  const cardRadiance = scaleVector(card.torch.xyz, Math.exp(logRatio - ambientLogError));
+  const lab = convertXyzToLab(
+    calculateReflectance(surface.torch.xyz, cardRadiance, NEUTRAL_CARD_XYZ),
+  );
+  const correctedLab = correctLightSpectrum(lab, TORCH_COLOR);
   if (torchRatio === null) return correctedLab;
 
-  // The lightness now derives from the room light, so it takes that light's correction.
+  // The lightness now derives mostly from the room light, so it takes that light's correction.
   const { cctKelvin } = estimateLight(surface.ambient, card.ambient);
-  return { ...correctedLab, L: correctLedSpectrum(lab, estimateLedStrength(cctKelvin)).L };
+  return { ...correctedLab, L: correctLightSpectrum(lab, { kelvin: cctKelvin, duv: 0 }).L };
+}
+
+/**
+ * Two lights' errors partly cancel, so a dominant torch counts as much as the room light. A weak one
+ * counts less, because subtraction amplifies its errors by 1 + 1 / gain.
+ */
+function calculateTorchWeight(surface: FlashSignals, card: FlashSignals): number {
+  const gain = Math.min(surface.torch.gain, card.torch.gain);
+  return 0.5 / (1 + 1 / gain);
 }
 
 function isAmbientUsable(surface: FlashSignals, card: FlashSignals | null): boolean {
@@ -85,19 +99,13 @@ function isAmbientUsable(surface: FlashSignals, card: FlashSignals | null): bool
   return (
     !surface.ambient.isUnderexposed &&
     illuminanceLux >= MIN_AMBIENT_LUX &&
-    spread <= SHADOW_THRESHOLD_SPREAD
+    (spread <= SHADOW_THRESHOLD_SPREAD || (card !== null && hasSameShadow(surface, card)))
   );
 }
 
-function blendLabs(
-  torchLab: Lab,
-  ambientLab: Lab,
-  lightnessWeight: number,
-  chromaWeight: number,
-): Lab {
-  return {
-    L: torchLab.L + lightnessWeight * (ambientLab.L - torchLab.L),
-    a: torchLab.a + chromaWeight * (ambientLab.a - torchLab.a),
-    b: torchLab.b + chromaWeight * (ambientLab.b - torchLab.b),
-  };
+/** A shadow cancels in surface ÷ card when it covers as much of one as of the other. */
+function hasSameShadow(surface: FlashSignals, card: FlashSignals): boolean {
+  return (
+    Math.abs(Math.log(surface.ambient.peakRatio / card.ambient.peakRatio)) <= MAX_SHADOW_LOG_RATIO
+  );
 }

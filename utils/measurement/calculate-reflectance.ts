@@ -1,33 +1,40 @@
-import { D65_WHITE } from '@/constants/color-spaces';
-import { CARD_REFLECTANCE } from '@/constants/measurement';
 import type { Xyz } from '@/types/color.types';
 import { adaptXyz } from '@/utils/color/adapt-xyz';
+import { calculatePeakChannel } from '@/utils/measurement/grid-statistics';
 import { scaleVector } from '@/utils/measurement/vector-math';
 
-const CARD_XYZ = scaleVector(D65_WHITE, CARD_REFLECTANCE);
 /** The whitest wall paints have an LRV of about 94. */
 const MAX_REFLECTANCE = 0.94;
-const TYPICAL_REFLECTANCE = 0.5;
+/** A typical white wall. */
+const WHITE_REFLECTANCE = 0.8;
+/** At 1 the peak channel would stay as light as white, but real pigments absorb in it too. */
+const SATURATION_EXPONENT = 1.5;
 /** In log space. The illuminance is a guess, so an extreme value is partly the light's doing. */
-const TYPICAL_REFLECTANCE_WEIGHT = 0.2;
+const PRIOR_WEIGHT = 0.4;
+/** The prior, as a share of the lightest paint of the same chromaticity. */
+const PRIOR_SHARE = 0.8;
 
-/** The surface's color under D65, from its radiance and the card's under the same light. */
-export function calculateReflectance(surfaceXyz: Xyz, cardXyz: Xyz): Xyz {
-  return limitReflectance(adaptXyz(surfaceXyz, cardXyz, CARD_XYZ));
-}
-
-/** A guess at the surface's color under D65, from a white-balanced radiance and no card. */
-export function estimateReflectance(surfaceXyz: Xyz, assumedLux: number): Xyz {
-  const xyz = scaleVector(surfaceXyz, Math.PI / assumedLux);
-  if (xyz[1] <= 0) return [0, 0, 0];
-  return limitReflectance(
-    scaleVector(xyz, (TYPICAL_REFLECTANCE / xyz[1]) ** TYPICAL_REFLECTANCE_WEIGHT),
-  );
-}
-
-function limitReflectance([X, Y, Z]: Xyz): Xyz {
+/** The surface's color under D65. `cardXyz` is the color that `cardRadiance` is known to have. */
+export function calculateReflectance(surfaceRadiance: Xyz, cardRadiance: Xyz, cardXyz: Xyz): Xyz {
+  const [X, Y, Z] = adaptXyz(surfaceRadiance, cardRadiance, cardXyz);
   return scaleVector(
     [Math.max(0, X), Math.max(0, Y), Math.max(0, Z)],
     MAX_REFLECTANCE / Math.max(MAX_REFLECTANCE, Y),
   );
+}
+
+/**
+ * A guess at the surface's color under D65, from a white-balanced radiance and no card. Paint gets
+ * its saturation by absorbing light, so the chromaticity bounds the lightness in any illuminance.
+ */
+export function estimateReflectance(surfaceRadiance: Xyz, assumedLux: number): Xyz {
+  const luminance = surfaceRadiance[1];
+  if (luminance <= 0) return [0, 0, 0];
+
+  const maxReflectance =
+    WHITE_REFLECTANCE * (luminance / calculatePeakChannel(surfaceRadiance)) ** SATURATION_EXPONENT;
+  const reflectance =
+    (PRIOR_SHARE * maxReflectance) ** PRIOR_WEIGHT *
+    ((Math.PI * luminance) / assumedLux) ** (1 - PRIOR_WEIGHT);
+  return scaleVector(surfaceRadiance, Math.min(reflectance, maxReflectance) / luminance);
 }

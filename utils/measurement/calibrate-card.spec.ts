@@ -16,6 +16,12 @@ describe('calibrateCard', () => {
     expect(actual.status).toBe('calibrated');
   });
 
+  it.each(['daylight', 'bulb', 'dim'])('accepts brightened paper (b* −11) in %s light', (light) => {
+    const actual = calibrateCard(createFrames({ paintHex: '#E8EAFF', light }));
+
+    expect(actual.status).toBe('calibrated');
+  });
+
   it('accepts white paper in a dark room', () => {
     const frames = removeAmbientLight(createFrames({ paper: 'full', light: 'dim' }));
 

@@ -1,7 +1,6 @@
+import { MAX_BLACK_BYTE, MIN_WHITE_BYTE } from '@/constants/measurement';
 import type { CameraFrame } from '@/types/camera.types';
 
-const MAX_BLACK_BYTE = 2;
-const MIN_WHITE_BYTE = 254;
 /** Four stops under middle gray. */
 const MAX_UNDEREXPOSED_BYTE = 27;
 

@@ -52,6 +52,10 @@ describe('checkLight', () => {
     },
   );
 
+  it('does not take deep blue paint for dim light without a card', () => {
+    expect(checkLight(createFrames({ paintHex: '#1B2A6B' }), null).lightState).toBe('good');
+  });
+
   it('reports a shadow that fell only on the card', () => {
     const { ambientCalibration } = createCalibrations({ light: 'shadow' });
 

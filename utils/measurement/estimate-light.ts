@@ -1,23 +1,28 @@
 import { D65_WHITE } from '@/constants/color-spaces';
-import {
-  ASSUMED_SURFACE_REFLECTANCE,
-  CARD_REFLECTANCE,
-  FIXED_WHITE_BALANCE_KELVIN,
-} from '@/constants/measurement';
+import { CARD_REFLECTANCE, FIXED_WHITE_BALANCE_KELVIN, MIDDLE_GRAY } from '@/constants/measurement';
 import type { Xyz } from '@/types/color.types';
 import type { AmbientSignal, LightMetrics } from '@/types/measurement.types';
 import { adaptXyz } from '@/utils/color/adapt-xyz';
 import { calculateCct } from '@/utils/color/calculate-cct';
 import { convertKelvinToXyz } from '@/utils/color/convert-kelvin-to-xyz';
+import { convertXyzToLab } from '@/utils/color/convert-lab';
+import { clampValue } from '@/utils/math/clamp-value';
+import { calculatePeakChannel } from '@/utils/measurement/grid-statistics';
+import { scaleVector } from '@/utils/measurement/vector-math';
 
 const FIXED_WHITE = convertKelvinToXyz(FIXED_WHITE_BALANCE_KELVIN);
+/** Of an unknown surface in its peak channel, which varies less between paints than luminance. */
+const ASSUMED_PEAK_REFLECTANCE = 0.3;
+/** Auto white balance takes red paint for warm light. Per unit of a* at middle gray. */
+const AUTO_BIAS_MIRED = 1;
+const MIN_MIRED = 1e6 / 15000;
+const MAX_MIRED = 1e6 / 1000;
 
 export function estimateLight(surface: AmbientSignal, card: AmbientSignal | null): LightMetrics {
   if (card) return estimateLightFromCard(card, surface.spread);
   return {
-    // The surface color cancels in daylight ÷ auto, which leaves the camera's estimate of the light.
-    cctKelvin: calculateCct(adaptXyz(FIXED_WHITE, surface.autoXyz, surface.xyz)).kelvin,
-    illuminanceLux: calculateIlluminanceLux(surface.xyz[1], ASSUMED_SURFACE_REFLECTANCE),
+    cctKelvin: estimateKelvinWithoutCard(surface),
+    illuminanceLux: estimateLuxWithoutCard(surface.autoXyz),
     spread: surface.spread,
   };
 }
@@ -36,7 +41,20 @@ export function removeFixedWhiteBalance(xyz: Xyz): Xyz {
   return adaptXyz(xyz, D65_WHITE, FIXED_WHITE);
 }
 
+/** `autoXyz` is the surface's white-balanced radiance. */
+export function estimateLuxWithoutCard(autoXyz: Xyz): number {
+  return calculateIlluminanceLux(calculatePeakChannel(autoXyz), ASSUMED_PEAK_REFLECTANCE);
+}
+
+function estimateKelvinWithoutCard({ xyz, autoXyz }: AmbientSignal): number {
+  // The surface color cancels in daylight ÷ auto, which leaves the camera's estimate of the light.
+  const cameraMired = 1e6 / calculateCct(adaptXyz(FIXED_WHITE, autoXyz, xyz)).kelvin;
+  const { a } = convertXyzToLab(scaleVector(autoXyz, MIDDLE_GRAY / autoXyz[1]));
+  const mired = cameraMired - AUTO_BIAS_MIRED * a;
+  return Math.round(1e6 / clampValue(mired, MIN_MIRED, MAX_MIRED));
+}
+
 /** The illuminance on a matte surface whose `luminance` is in cd/m². */
-export function calculateIlluminanceLux(luminance: number, reflectance: number): number {
+function calculateIlluminanceLux(luminance: number, reflectance: number): number {
   return (Math.PI * luminance) / reflectance;
 }

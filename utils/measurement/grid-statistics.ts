@@ -2,7 +2,7 @@ import { LINEAR_RGB_TO_XYZ } from '@/constants/color-spaces';
 import { CELLS_PER_SIDE, MAX_OUTLIER_SHARE, MIN_RADIANCE } from '@/constants/measurement';
 import type { LinearRgb, Xyz } from '@/types/color.types';
 import type { RadianceGrid } from '@/types/measurement.types';
-import { convertLinearRgbToXyz } from '@/utils/color/convert-srgb';
+import { convertLinearRgbToXyz, convertXyzToLinearRgb } from '@/utils/color/convert-srgb';
 import { calculatePercentile } from '@/utils/math/calculate-percentile';
 import { averageVectors } from '@/utils/measurement/vector-math';
 
@@ -17,6 +17,11 @@ export function calculateLuminance(rgb: LinearRgb): number {
 export function calculateMeanXyz(grid: RadianceGrid): Xyz {
   const [X, Y, Z] = convertLinearRgbToXyz(averageVectors(grid));
   return [Math.max(MIN_RADIANCE, X), Math.max(MIN_RADIANCE, Y), Math.max(MIN_RADIANCE, Z)];
+}
+
+/** The largest linear sRGB channel. It equals the luminance for gray, and exceeds it for a color. */
+export function calculatePeakChannel(xyz: Xyz): number {
+  return Math.max(...convertXyzToLinearRgb(xyz));
 }
 
 /** Reduces `grid` to 4×4 cell means, in which a weave and sensor noise average out. */

@@ -17,12 +17,12 @@ const ROOM_LIGHT_RANGE: WhiteRange = {
   minDuv: -0.025,
   maxDuv: 0.035,
 };
-const TORCH_RANGE: WhiteRange = { minKelvin: 3300, maxKelvin: 9500, minDuv: -0.012, maxDuv: 0.035 };
-/** Auto white balance renders paper near D65, and leaves some of a warm light's cast. */
+const TORCH_RANGE: WhiteRange = { minKelvin: 3300, maxKelvin: 9500, minDuv: -0.025, maxDuv: 0.045 };
+/** Auto white balance renders paper near D65. Warm light adds yellow, and brighteners violet. */
 const AUTO_WHITE_RANGE: WhiteRange = {
-  minKelvin: 3300,
-  maxKelvin: 10000,
-  minDuv: -0.01,
+  minKelvin: 3800,
+  maxKelvin: 12000,
+  minDuv: -0.018,
   maxDuv: 0.02,
 };
 

@@ -1,4 +1,4 @@
-import { ASSUMED_SURFACE_REFLECTANCE, FIXED_WHITE_BALANCE_KELVIN } from '@/constants/measurement';
+import { FIXED_WHITE_BALANCE_KELVIN } from '@/constants/measurement';
 import type { MeterSample } from '@/types/camera.types';
 import type {
   AmbientCalibration,
@@ -8,11 +8,11 @@ import type {
 } from '@/types/measurement.types';
 import { classifyLight } from '@/utils/measurement/classify-light';
 import { convertFrameToRadiance } from '@/utils/measurement/convert-frame-to-radiance';
-import { calculateIlluminanceLux, estimateLightFromCard } from '@/utils/measurement/estimate-light';
+import { estimateLightFromCard, estimateLuxWithoutCard } from '@/utils/measurement/estimate-light';
 import {
   averageCells,
   calculateLuminance,
-  calculateMean,
+  calculateMeanXyz,
   calculateSpread,
 } from '@/utils/measurement/grid-statistics';
 import { hasRepeatingEdges } from '@/utils/measurement/has-repeating-edges';
@@ -51,10 +51,7 @@ function estimateSampleLight(sample: MeterSample, card: AmbientCalibration | nul
   return {
     // Without the camera's estimate, only a capture can detect warm light.
     cctKelvin: sample.whiteBalanceKelvin ?? FIXED_WHITE_BALANCE_KELVIN,
-    illuminanceLux: calculateIlluminanceLux(
-      calculateMean(cellLuminances),
-      ASSUMED_SURFACE_REFLECTANCE,
-    ),
+    illuminanceLux: estimateLuxWithoutCard(calculateMeanXyz(grid)),
     spread,
   };
 }
