@@ -1,38 +1,43 @@
 import { D65_WHITE } from '@/constants/color-spaces';
-import { CARD_REFLECTANCE } from '@/constants/measurement';
 import type { FrameKind, SimulatedScene } from '@/dev/camera/simulate-frame';
-import type { Xyz } from '@/types/color.types';
+import type { Lab, Xyz } from '@/types/color.types';
+import type { LightColor } from '@/types/measurement.types';
 import { adaptXyz } from '@/utils/color/adapt-xyz';
+import { calculateCct } from '@/utils/color/calculate-cct';
 import { convertChromaticityToXyz } from '@/utils/color/convert-chromaticity';
 import { convertHexToLab } from '@/utils/color/convert-hex';
 import { convertKelvinToXyz } from '@/utils/color/convert-kelvin-to-xyz';
 import { convertLabToXyz, convertXyzToLab } from '@/utils/color/convert-lab';
 import { clampValue } from '@/utils/math/clamp-value';
 import { createRandom } from '@/utils/math/create-random';
-import { addVectors, interpolateVectors, scaleVector } from '@/utils/measurement/vector-math';
+import { correctLightSpectrum } from '@/utils/measurement/correct-light-spectrum';
+import { NEUTRAL_CARD_XYZ, estimateCardXyz } from '@/utils/measurement/estimate-card-xyz';
+import { addVectors, scaleVector } from '@/utils/measurement/vector-math';
 
 interface Light {
   readonly white: Xyz;
   readonly lux: number;
-  /** 0 for a smooth spectrum, 1 for that of a low-CRI white LED. */
-  readonly ledStrength: number;
+  readonly color: LightColor;
+  /** The paper's color in this light, which excites its brighteners. */
+  readonly paperXyz: Xyz;
 }
 
 const LIGHTS: Record<SimulatedScene['light'], Light> = {
-  daylight: { white: convertKelvinToXyz(5800), lux: 300, ledStrength: 0 },
-  bulb: { white: convertKelvinToXyz(2700), lux: 150, ledStrength: 0.5 },
-  dim: { white: convertKelvinToXyz(5500), lux: 10, ledStrength: 0 },
-  shadow: { white: convertKelvinToXyz(5800), lux: 300, ledStrength: 0 },
+  daylight: createRoomLight(5800, 300),
+  bulb: createRoomLight(2700, 150),
+  dim: createRoomLight(5500, 10),
+  shadow: createRoomLight(5800, 300),
 };
 const SHADOW_TRANSMITTANCE = 0.4;
 /** About 5000 K, with the green cast that a phone's sensor gives an LED. */
 const TORCH: Light = {
   white: convertChromaticityToXyz({ x: 0.343, y: 0.372 }),
   lux: 325,
-  ledStrength: 1,
+  color: { kelvin: 5000, duv: 0.018 },
+  paperXyz: NEUTRAL_CARD_XYZ,
 };
 const TORCH_REFERENCE_DISTANCE_CM = 20;
-const PAPER_XYZ = scaleVector(D65_WHITE, CARD_REFLECTANCE);
+const INVERSION_ITERATION_COUNT = 3;
 const TEXTURE_SEED = 7;
 /** A shaky hand shades another side of the reticle in each frame, and moves the shadow. */
 const SHAKE_OFFSETS: Record<FrameKind, number> = { auto: 0.26, daylight: -0.26, torch: 0 };
@@ -45,7 +50,8 @@ export function getLightWhite(scene: SimulatedScene): Xyz {
 export function renderScene(scene: SimulatedScene, kind: FrameKind, side: number): Xyz[] {
   const shakeOffset = scene.isShaky ? SHAKE_OFFSETS[kind] : 0;
   const distanceFactor = (TORCH_REFERENCE_DISTANCE_CM / scene.distanceCm) ** 2;
-  return renderReflectances(scene, side).map((reflectance, index) => {
+  const torchReflectances = renderReflectances(scene, side, TORCH);
+  return renderReflectances(scene, side, LIGHTS[scene.light]).map((reflectance, index) => {
     const x = ((index % side) + 0.5) / side - 0.5;
     const y = (Math.floor(index / side) + 0.5) / side - 0.5;
     const shadowFactor =
@@ -60,11 +66,14 @@ export function renderScene(scene: SimulatedScene, kind: FrameKind, side: number
     if (kind !== 'torch') return ambient;
 
     const beamFactor = 1.05 + 0.15 * y - 0.3 * (x * x + y * y);
-    return addVectors(ambient, reflectLight(reflectance, TORCH, distanceFactor * beamFactor));
+    return addVectors(
+      ambient,
+      reflectLight(torchReflectances[index], TORCH, distanceFactor * beamFactor),
+    );
   });
 }
 
-function renderReflectances(scene: SimulatedScene, side: number): Xyz[] {
+function renderReflectances(scene: SimulatedScene, side: number, light: Light): Xyz[] {
   const paintLab = convertHexToLab(scene.paintHex);
   const paint = convertLabToXyz(paintLab);
   const stripe = convertLabToXyz({ L: paintLab.L > 55 ? 25 : 90, a: 0, b: 0 });
@@ -72,7 +81,8 @@ function renderReflectances(scene: SimulatedScene, side: number): Xyz[] {
   return Array.from({ length: side * side }, (_, index) => {
     const column = index % side;
     const row = Math.floor(index / side);
-    if (scene.paper === 'full' || (scene.paper === 'half' && column < side / 2)) return PAPER_XYZ;
+    if (scene.paper === 'full' || (scene.paper === 'half' && column < side / 2))
+      return light.paperXyz;
     switch (scene.surface) {
       case 'smooth':
         return paint;
@@ -89,16 +99,26 @@ function renderReflectances(scene: SimulatedScene, side: number): Xyz[] {
 }
 
 function reflectLight(reflectance: Xyz, light: Light, illuminanceFactor: number): Xyz {
-  // An LED's blue peak and yellow phosphor stretch b* and compress a*.
-  const { L, a, b } = convertXyzToLab(reflectance);
-  const ledReflectance = convertLabToXyz({
-    L: L + 0.07 * b,
-    a: 0.92 * a - 0.12 * b,
-    b: 1.33 * b - 0.1 * a,
-  });
-  const xyz = interpolateVectors(reflectance, ledReflectance, light.ledStrength);
+  const lab = convertXyzToLab(reflectance);
   return scaleVector(
-    adaptXyz(xyz, D65_WHITE, light.white),
+    adaptXyz(convertLabToXyz(applyLightSpectrum(lab, light.color)), D65_WHITE, light.white),
     (light.lux * illuminanceFactor) / Math.PI,
   );
+}
+
+/** Inverts the app's own correction by iteration, so these scenes cannot test its accuracy. */
+function applyLightSpectrum(lab: Lab, lightColor: LightColor): Lab {
+  let { L, a, b } = lab;
+  for (let iteration = 0; iteration < INVERSION_ITERATION_COUNT; iteration += 1) {
+    const correctedLab = correctLightSpectrum({ L, a, b }, lightColor);
+    L += lab.L - correctedLab.L;
+    a += lab.a - correctedLab.a;
+    b += lab.b - correctedLab.b;
+  }
+  return { L, a, b };
+}
+
+function createRoomLight(kelvin: number, lux: number): Light {
+  const white = convertKelvinToXyz(kelvin);
+  return { white, lux, color: calculateCct(white), paperXyz: estimateCardXyz(kelvin) };
 }
