@@ -12,6 +12,7 @@ import { fakeNotifications } from '@/dev/fakeNotifications';
 import { fakePrinter } from '@/dev/fakePrinter';
 import { fakeSharing } from '@/dev/fakeSharing';
 import { fakeStorage } from '@/dev/fakeStorage';
+import { fakeWallAr } from '@/dev/fakeWallAr';
 import { createApiClient } from '@/services/create-api-client';
 import { createPhotos } from '@/services/create-photos';
 import { readDeviceInfo } from '@/services/read-device-info';
@@ -38,5 +39,6 @@ export function createPreviewServices(apiUrl: string): Services {
     printer: fakePrinter,
     sharing: fakeSharing,
     storage: fakeStorage,
+    wallAr: fakeWallAr,
   };
 }

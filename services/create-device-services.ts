@@ -16,6 +16,7 @@ import { links } from '@/services/links';
 import { printer } from '@/services/printer';
 import { readDeviceInfo } from '@/services/read-device-info';
 import { sharing } from '@/services/sharing';
+import { wallAr } from '@/services/wall-ar';
 import type { Services } from '@/types/services.types';
 
 export function createDeviceServices(apiUrl: string): Services {
@@ -38,5 +39,6 @@ export function createDeviceServices(apiUrl: string): Services {
     printer,
     sharing,
     storage: AsyncStorage,
+    wallAr,
   };
 }

@@ -16,6 +16,7 @@ import type {
 } from '@/types/device.types';
 import type { DocumentPicker, Printer } from '@/types/document.types';
 import type { Photos } from '@/types/image.types';
+import type { WallAr } from '@/types/wall-ar.types';
 
 /** Everything that the app needs from the device and the network. An entry point supplies it. */
 export interface Services {
@@ -37,4 +38,5 @@ export interface Services {
   readonly printer: Printer;
   readonly sharing: Sharing;
   readonly storage: KeyValueStorage;
+  readonly wallAr: WallAr;
 }

@@ -9,6 +9,7 @@ import { ClockControls } from '@/dev/controls/ClockControls';
 import { DepthScannerControls } from '@/dev/controls/DepthScannerControls';
 import { NotificationControls } from '@/dev/controls/NotificationControls';
 import { StorageControls } from '@/dev/controls/StorageControls';
+import { WallArControls } from '@/dev/controls/WallArControls';
 
 export function ControlPanel(): ReactNode {
   const isPreview = Platform.OS === 'web';
@@ -21,6 +22,7 @@ export function ControlPanel(): ReactNode {
       {isPreview && (
         <>
           <DepthScannerControls />
+          <WallArControls />
           <CalendarControls />
           <NotificationControls />
           <StorageControls />
