@@ -10,7 +10,6 @@ jest.mock('expo-image-manipulator', () =>
   jest.requireActual('@/test/device/mock-image-manipulator'),
 );
 jest.mock('expo-image-picker', () => ({
-  getPendingResultAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
 }));
@@ -75,14 +74,6 @@ it('reports a refused camera permission as denied', async () => {
   picker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
 
   expect(await photos.pickPhoto('camera')).toEqual({ status: 'denied' });
-});
-
-it('recovers the choice that Android kept when it destroyed the activity', async () => {
-  picker.getPendingResultAsync.mockResolvedValueOnce(
-    createPickerResult(await createImage().png().toBuffer()),
-  );
-
-  expect(await photos.pickPhoto('library')).toMatchObject({ photo: { width: 64, height: 48 } });
 });
 
 it('leaves no file once the photo is discarded', async () => {

@@ -45,10 +45,11 @@ export function createPhotos(deleteTemporaryFile: (uri: string) => void): Photos
   };
 }
 
-async function launchPicker(source: 'library' | 'camera'): Promise<ImagePicker.ImagePickerResult> {
-  // Android keeps the choice here if it destroyed the activity while the picker was open.
-  const pendingResult = await ImagePicker.getPendingResultAsync();
-  if (pendingResult && 'assets' in pendingResult && pendingResult.assets) return pendingResult;
+/**
+ * If Android destroys the activity during a pick, the user picks again. `getPendingResultAsync`
+ * cannot say which screen asked, so using it could make a room photo a client's logo.
+ */
+function launchPicker(source: 'library' | 'camera'): Promise<ImagePicker.ImagePickerResult> {
   return source === 'camera'
     ? ImagePicker.launchCameraAsync()
     : ImagePicker.launchImageLibraryAsync();
