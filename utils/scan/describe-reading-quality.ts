@@ -1,4 +1,5 @@
 import type { Scan } from '@/types/scan.types';
+import { isVividColor } from '@/utils/measurement/is-vivid-color';
 import { hasFreeRetake } from '@/utils/scan/has-free-retake';
 
 interface ReadingQuality {
@@ -23,6 +24,13 @@ export function describeReadingQuality(scan: Scan): ReadingQuality {
       level: 2,
       label: 'Fair',
       explanation: `Read with white paper, but in ${lightState} light.`,
+    };
+  }
+  if (isVividColor(scan.lab)) {
+    return {
+      level: 2,
+      label: 'Fair',
+      explanation: 'Read with white paper, but cameras read vivid colors less exactly.',
     };
   }
   const light = method === 'flash' ? 'under the flash' : 'in good light';
