@@ -55,6 +55,9 @@ export const TYPOGRAPHY = {
   tab: { fontFamily: FONTS.semibold, fontSize: 11, lineHeight: 14 },
 } as const;
 
+/** How far the system's text size may scale text. `compact` is for pinned bars, buttons and badges. */
+export const MAX_FONT_SCALES = { body: 2, heading: 1.4, compact: 1.3 } as const;
+
 /** Color pairs for badges, notices and icons. Each has a contrast of at least 4.5:1. */
 export const TONES = {
   accent: { foreground: COLORS.accent, background: COLORS.accentTint },

@@ -4,3 +4,4 @@ export const PHOTO_COLOR_COUNT = 5;
 
 export const PALETTE_LIMIT_MESSAGE = `A palette holds up to ${MAX_PALETTE_COLOR_COUNT} colors. Remove some or start a new palette.`;
 export const MISSING_PAINT_NAME = 'Unlisted paint';
+export const MISSING_PAINT_SUBTITLE = 'Not in this phone’s catalog';

@@ -24,7 +24,7 @@ export const PLUS_FEATURES = {
     name: 'Wall preview',
     icon: 'eye',
     reason: 'Wall preview is part of Plus',
-    description: 'See a paint and its sheen on your own wall.',
+    description: 'See a paint and its sheen on a photo of your wall.',
   },
   'light-preview': {
     name: 'Light preview',
@@ -63,3 +63,11 @@ export const PLUS_FEATURES = {
     description: 'Keep projects for all of your clients.',
   },
 } as const satisfies Record<PlusFeature, object>;
+
+/** Replaces the `wall-preview` entry on a device that has AR. */
+export const AR_PREVIEW_FEATURE = {
+  name: 'AR preview',
+  icon: 'eye',
+  reason: 'AR preview is part of Plus',
+  description: 'See a paint and its sheen live on your own walls.',
+} as const;

@@ -165,3 +165,16 @@ for (const { plan, dev, expectedUrl } of [
     await expect(page).toHaveURL(expectedUrl);
   });
 }
+
+test('a room created from a project belongs to it, and Back returns there', async ({ app }) => {
+  await app.launch({ path: '/project/maple', records: { project: [createProjectRecord()] } });
+  await app.tapButton(/^Add rooms/);
+  await app.tapButton('Kitchen');
+  await app.tapButton('Continue');
+  await app.tapButton('Done');
+
+  await app.tapButton('Back');
+
+  await expect(app.getButton('Add or remove rooms')).toBeVisible();
+  expect(await app.readRows('room')).toMatchObject([{ name: 'Kitchen', projectId: 'maple' }]);
+});

@@ -57,7 +57,7 @@ test('the notification of a reminder for a searched paint opens that paint', asy
   page,
 }) => {
   await app.launch({ path: '/reminders' });
-  await app.tapButton('Add a reminder');
+  await app.tapButton('New reminder');
   await page.getByRole('textbox').fill('SW 7029');
   await app.tapButton(/^Agreeable Gray/);
   await page.getByRole('radio', { name: '6 months' }).click();

@@ -3,7 +3,7 @@ import { fillSize, METRIC_SETTINGS } from '@/e2e/support/room-seeds';
 
 test('a scanned room is corrected and saved', async ({ app, page }) => {
   await app.launch({ path: '/rooms', values: METRIC_SETTINGS });
-  await app.tapButton('Add a room');
+  await app.tapButton('New room');
   await app.tapButton(/^Scan the room/);
   await app.tapButton('Start scan');
   await expect(app.getText('34.4 m²')).toBeVisible();
@@ -22,7 +22,7 @@ test('a scanned room is corrected and saved', async ({ app, page }) => {
 
 test('leaving an unsaved scan asks first', async ({ app }) => {
   await app.launch({ path: '/rooms' });
-  await app.tapButton('Add a room');
+  await app.tapButton('New room');
   await app.tapButton(/^Scan the room/);
   await app.tapButton('Start scan');
   await expect(app.getButton('Save room')).toBeVisible();
@@ -30,7 +30,7 @@ test('leaving an unsaved scan asks first', async ({ app }) => {
   await app.tapButton('Back');
   await app.tapButton('Discard');
 
-  await expect(app.getButton('Add a room')).toBeVisible();
+  await expect(app.getButton('New room')).toBeVisible();
 });
 
 for (const [outcome, message] of [
@@ -57,7 +57,7 @@ for (const [outcome, message] of [
 test('a phone without the sensor goes straight to manual entry', async ({ app, page }) => {
   await app.launch({ path: '/rooms', dev: { 'depth-scanner': { outcome: 'unsupported' } } });
 
-  await app.tapButton('Add a room');
+  await app.tapButton('New room');
 
   await expect(page.getByRole('textbox', { name: 'Room name' })).toBeVisible();
 });

@@ -7,7 +7,7 @@ const METRIC_BEDROOM = { ...IMPERIAL_BEDROOM, values: METRIC_SETTINGS };
 
 test('acceptance check 7: two walls and a door give 15.7 m² and 3.25 L', async ({ app, page }) => {
   await app.launch({ path: '/rooms', values: METRIC_SETTINGS });
-  await app.tapButton('Add a room');
+  await app.tapButton('New room');
   await app.tapButton(/Enter measurements/);
   await page.getByRole('textbox', { name: 'Room name' }).fill('Study');
   await app.tapButton('Continue');
@@ -77,10 +77,14 @@ test('an unreadable length gets a message at its field and is not discarded sile
 test('a door width of 36 asks for its unit, which can be typed after it', async ({ app, page }) => {
   await app.launch(IMPERIAL_BEDROOM);
   await app.tapButton(/^Door/);
-  await fillSize(page, '36');
+  const widthField = page.getByRole('textbox', { name: 'Width' });
+  await widthField.click();
+  // The prefilled size is selected a moment after the focus.
+  await expect.poll(() => page.evaluate(() => String(getSelection()))).not.toBe('');
+  await page.keyboard.type('36');
   await app.tapButton('Save');
   await expect(app.getText('Is that 36 ft or 36 in?')).toBeVisible();
-  await expect(page.getByRole('textbox', { name: 'Width' })).toBeFocused();
+  await expect(widthField).toBeFocused();
 
   await page.keyboard.type(' in');
 
@@ -198,7 +202,7 @@ test('deleting a room keeps its reminders', async ({ app }) => {
   await app.tapButton('Delete room');
   await app.tapButton('Delete');
 
-  await expect(app.getButton('Add a room')).toBeVisible();
+  await expect(app.getButton('New room')).toBeVisible();
   await app.tapButton(/^Reminders/);
   await expect(app.getButton(/^Edit reminder: Mar 14/)).toBeVisible();
 });
@@ -206,7 +210,7 @@ test('deleting a room keeps its reminders', async ({ app }) => {
 test('the wall preview opens the paywall without Plus', async ({ app, page }) => {
   await app.launch(METRIC_BEDROOM);
 
-  await app.tapButton('Preview');
+  await app.tapButton('Preview in AR');
 
   await expect(page).toHaveURL(/\/paywall/);
 });
@@ -214,7 +218,7 @@ test('the wall preview opens the paywall without Plus', async ({ app, page }) =>
 test('the wall preview opens for the room with Plus', async ({ app, page }) => {
   await app.launch({ ...METRIC_BEDROOM, dev: { billing: { plan: 'lifetime' } } });
 
-  await app.tapButton('Preview');
+  await app.tapButton('Preview in AR');
 
   await expect(page).toHaveURL('/wall-preview?roomId=bedroom');
 });
@@ -223,4 +227,13 @@ test('a link to an unknown room says so', async ({ app }) => {
   await app.launch({ path: '/room/unknown' });
 
   await expect(app.getText('We can’t find this room')).toBeVisible();
+});
+
+test('a phone without AR is not offered an AR preview', async ({ app }) => {
+  await app.launch({ ...IMPERIAL_BEDROOM, dev: { 'wall-ar': { outcome: 'unsupported' } } });
+
+  await app.tapButton('Wall preview');
+
+  await expect(app.getText('Wall preview is part of Plus')).toBeVisible();
+  await expect(app.getText(/\bAR\b/)).toHaveCount(0);
 });

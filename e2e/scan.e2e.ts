@@ -33,7 +33,7 @@ test.describe('a fresh install, at a white wall under a 2700 K bulb', () => {
     await expect(
       app.getText(/^(Nearly identical|Very close|Close)Difference ΔE \d\.\d$/),
     ).toBeVisible();
-    await expect(app.getText(/^LRV \d+Light it reflects$/)).toBeVisible();
+    await expect(app.getText(/^LRV \d+Light it reflects \(est\.\)$/)).toBeVisible();
     await app.tapButton('Back');
     await expect(app.getText('1 free scan left')).toBeVisible();
     await page.reload();
@@ -85,7 +85,7 @@ test('the light chip follows the light and coaches', async ({ app, page }) => {
 
   await app.setDevControls({ Light: 'Dim' });
 
-  await expect(page.getByRole('status')).toContainText(/Dim.*Open the curtains/);
+  await expect(page.getByRole('status')).toContainText(/Dim.*Add light/);
 });
 
 test('a shadow offers flash and no ambient estimate', async ({ app }) => {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
 export function openColorScreen(colorId: string, scanId?: string): void {
-  router.push({ pathname: '/color/[colorId]', params: { colorId, scanId } });
+  router.navigate({ pathname: '/color/[colorId]', params: { colorId, scanId } });
 }

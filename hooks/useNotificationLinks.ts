@@ -6,7 +6,7 @@ import { useServices } from '@/hooks/useServices';
 export function useNotificationLinks(): void {
   const { notifications } = useServices();
   useEffect(
-    () => notifications.addOpenListener((path) => router.push(path as Href)),
+    () => notifications.addOpenListener((path) => router.navigate(path as Href)),
     [notifications],
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import type { ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
@@ -24,6 +24,7 @@ interface SheetMotionOptions {
 }
 
 interface SheetMotion {
+  readonly isEntering: boolean;
   readonly dragGesture: PanGesture;
   readonly panelStyle: AnimatedStyle<ViewStyle>;
   readonly scrimStyle: AnimatedStyle<ViewStyle>;
@@ -32,7 +33,12 @@ interface SheetMotion {
 /** Slides a sheet in and lets a drag dismiss it. Reanimated skips the slide under Reduce Motion. */
 export function useSheetMotion({ isScrollable, onClose }: SheetMotionOptions): SheetMotion {
   const offset = useSharedValue(ENTRY_OFFSET_PT);
-  useEffect(() => offset.set(withTiming(0, SETTLE_TIMING)), [offset]);
+  const [isEntering, setIsEntering] = useState(true);
+  useEffect(() => {
+    offset.set(withTiming(0, SETTLE_TIMING));
+    const timer = setTimeout(() => setIsEntering(false), SETTLE_TIMING.duration);
+    return () => clearTimeout(timer);
+  }, [offset]);
 
   const dragGesture = Gesture.Pan()
     .activeOffsetY(10)
@@ -53,5 +59,5 @@ export function useSheetMotion({ isScrollable, onClose }: SheetMotionOptions): S
   const scrimStyle = useAnimatedStyle<ViewStyle>(() => ({
     opacity: 1 - offset.get() / ENTRY_OFFSET_PT,
   }));
-  return { dragGesture, panelStyle, scrimStyle };
+  return { isEntering, dragGesture, panelStyle, scrimStyle };
 }

@@ -9,7 +9,7 @@ import { COLORS } from '@/constants/design';
 /** No screen is a native modal, which would cover the sheets and toasts. */
 export function RootNavigator(): ReactNode {
   return (
-    <>
+    <ToastHost>
       <StatusBar style="dark" />
       <SheetHost>
         <Stack
@@ -20,8 +20,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
         </Stack>
       </SheetHost>
-      <ToastHost />
       <BackgroundSync />
-    </>
+    </ToastHost>
   );
 }

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Touchable } from '@/components/Button/Touchable';
 import { Icon, type IconName } from '@/components/Icon/Icon';
 import { AppText } from '@/components/Text/AppText';
-import { BUTTON_HEIGHT_PT, COLORS, RADII, SPACING } from '@/constants/design';
+import { BUTTON_HEIGHT_PT, COLORS, MAX_FONT_SCALES, RADII, SPACING } from '@/constants/design';
 
 const LABEL_COLORS = {
   primary: COLORS.onDark,
@@ -40,7 +40,13 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={color} />}
       {!isLoading && icon && <Icon name={icon} size={18} color={color} />}
-      <AppText variant="headline" color={color} isCentered style={styles.label}>
+      <AppText
+        variant="headline"
+        color={color}
+        isCentered
+        maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Touchable } from '@/components/Button/Touchable';
 import { AppText } from '@/components/Text/AppText';
-import { COLORS, MIN_TARGET_PT } from '@/constants/design';
+import { COLORS, MAX_FONT_SCALES, MIN_TARGET_PT } from '@/constants/design';
 
 export interface TextButtonProps {
   readonly label: string;
@@ -20,7 +20,7 @@ export function TextButton({
 }: TextButtonProps): ReactNode {
   return (
     <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.button}>
-      <AppText variant="bodyStrong" color={color}>
+      <AppText variant="bodyStrong" color={color} maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
         {label}
       </AppText>
     </Touchable>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/Icon/Icon';
 import { AppText } from '@/components/Text/AppText';
-import { RADII, SPACING, TONES, type Tone } from '@/constants/design';
+import { MAX_FONT_SCALES, RADII, SPACING, TONES, type Tone } from '@/constants/design';
 
 export interface BadgeProps {
   readonly label: string;
@@ -15,7 +15,11 @@ export function Badge({ label, icon, tone = 'accent' }: BadgeProps): ReactNode {
   return (
     <View style={[styles.badge, { backgroundColor: background }]}>
       {icon && <Icon name={icon} size={13} color={foreground} />}
-      <AppText variant="captionStrong" color={foreground}>
+      <AppText
+        variant="captionStrong"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+        color={foreground}
+      >
         {label}
       </AppText>
     </View>

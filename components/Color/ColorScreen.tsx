@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
-import { ColorCard } from '@/components/Color/ColorCard';
+import { Card } from '@/components/Card/Card';
 import { DetailScreen } from '@/components/Layout/DetailScreen';
 import { MissingScreen } from '@/components/Layout/MissingScreen';
 import { ScreenScrollView } from '@/components/Layout/ScreenScrollView';
 import { SectionHeader } from '@/components/Layout/SectionHeader';
-import { RowGroup } from '@/components/List/RowGroup';
 import { CrossReferenceList } from '@/components/Paint/CrossReferenceList';
-import { MatchRow } from '@/components/Paint/MatchRow';
+import { MatchList } from '@/components/Paint/MatchList';
 import { PaintActions } from '@/components/Paint/PaintActions';
+import { PaintDetails } from '@/components/Paint/PaintDetails';
 import { PaintTools } from '@/components/Paint/PaintTools';
+import { PaletteStrip } from '@/components/Paint/PaletteStrip';
 import { SwatchNotice } from '@/components/Paint/SwatchNotice';
 import { useCatalog } from '@/hooks/useCatalog';
 import { findColorById } from '@/utils/catalog/find-color-by-id';
@@ -27,15 +28,14 @@ export function ColorScreen({ colorId, scanId }: ColorScreenProps): ReactNode {
   return (
     <DetailScreen title={color.brand} footer={<PaintActions colorId={colorId} scanId={scanId} />}>
       <ScreenScrollView>
-        <ColorCard color={color} />
+        <Card>
+          <PaletteStrip hexes={[color.hex]} height={180} />
+          <PaintDetails color={color} stat={{ value: color.hex, label: 'Screen color' }} />
+        </Card>
         <SwatchNotice />
         <PaintTools colorId={colorId} scanId={scanId} />
         <SectionHeader title="Closest in other brands" />
-        <RowGroup>
-          {findNearestInOtherBrands(catalog, color).map((match) => (
-            <MatchRow key={match.color.id} match={match} />
-          ))}
-        </RowGroup>
+        <MatchList matches={findNearestInOtherBrands(catalog, color)} />
         <CrossReferenceList color={color} />
       </ScreenScrollView>
     </DetailScreen>

@@ -4,7 +4,7 @@ import { Touchable } from '@/components/Button/Touchable';
 import { Card } from '@/components/Card/Card';
 import { PaletteStrip } from '@/components/Paint/PaletteStrip';
 import { AppText } from '@/components/Text/AppText';
-import { COLORS, SPACING } from '@/constants/design';
+import { COLORS, MAX_FONT_SCALES, SPACING } from '@/constants/design';
 import { openColorScreen } from '@/hooks/open-color-screen';
 import type { ColorOfYear } from '@/types/discover.types';
 
@@ -18,8 +18,14 @@ export function ColorOfYearTile({ year, color }: ColorOfYear): ReactNode {
       <Card style={styles.card}>
         <PaletteStrip hexes={[color.hex]} height={104} />
         <View style={styles.caption}>
-          <AppText variant="bodyStrong">{color.name}</AppText>
-          <AppText variant="caption" color={COLORS.textSecondary}>
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
+            {color.name}
+          </AppText>
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+            color={COLORS.textSecondary}
+          >
             {color.brand}
           </AppText>
         </View>

@@ -9,7 +9,7 @@ type ColorTool = 'harmony' | 'light-preview';
 
 async function openToolWithPickedColor(tool: ColorTool): Promise<void> {
   const color = await pickColor();
-  if (color) router.push({ pathname: `/${tool}/[colorId]`, params: { colorId: color.id } });
+  if (color) router.navigate({ pathname: `/${tool}/[colorId]`, params: { colorId: color.id } });
 }
 
 export function ColorToolRows(): ReactNode {
@@ -21,13 +21,13 @@ export function ColorToolRows(): ReactNode {
       <ListRow
         icon="color-filter-outline"
         title="Harmony"
-        subtitle="Find what goes with it"
+        subtitle="Paints that go with it"
         onPress={() => openTool('harmony')}
       />
       <ListRow
         icon="bulb-outline"
         title="Light preview"
-        subtitle="See it by day and night"
+        subtitle="Bulb, daylight and LED"
         onPress={() => openTool('light-preview')}
       />
     </RowGroup>

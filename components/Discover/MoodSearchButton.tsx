@@ -4,14 +4,18 @@ import { Touchable } from '@/components/Button/Touchable';
 import { Icon } from '@/components/Icon/Icon';
 import { PlusBadge } from '@/components/Plus/PlusBadge';
 import { AppText } from '@/components/Text/AppText';
-import { COLORS, RADII, SPACING } from '@/constants/design';
+import { COLORS, MAX_FONT_SCALES, RADII, SPACING } from '@/constants/design';
 
 /** Looks like the search field of the screen that it opens. */
 export function MoodSearchButton({ onPress }: { readonly onPress: () => void }): ReactNode {
   return (
     <Touchable onPress={() => onPress()} style={styles.button}>
       <Icon name="search" size={18} color={COLORS.textSecondary} />
-      <AppText color={COLORS.textSecondary} style={styles.label}>
+      <AppText
+        color={COLORS.textSecondary}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+        style={styles.label}
+      >
         Describe a mood
       </AppText>
       <PlusBadge />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -6,10 +6,12 @@ import { TextButton } from '@/components/Button/TextButton';
 import { Icon } from '@/components/Icon/Icon';
 import { AppText } from '@/components/Text/AppText';
 import { COLORS, FLOATING_SHADOW, RADII, SPACING } from '@/constants/design';
-import type { ToastAction } from '@/hooks/show-toast';
+import { hideSuccessToast, type ToastAction } from '@/hooks/show-toast';
+import { useTabBarLayout } from '@/hooks/useTabBarLayout';
+import { useFooterStore } from '@/store/footer-store';
 
 /** Keeps the toast below the header's buttons. */
-const HEADER_CLEARANCE_PT = 62;
+const HEADER_CLEARANCE_PT = 72;
 
 function renderToast({
   type,
@@ -22,7 +24,7 @@ function renderToast({
   const { action } = props;
   const isError = type === 'error';
   return (
-    <View style={[styles.toast, isError && styles.error]}>
+    <View style={[styles.toast, isError && styles.error, !action && styles.passive]}>
       <Icon
         name={isError ? 'alert-circle' : 'checkmark-circle'}
         color={isError ? COLORS.onDark : COLORS.successOnDark}
@@ -44,17 +46,32 @@ function renderToast({
   );
 }
 
-export function ToastHost(): ReactNode {
+function handleTouchStart(): boolean {
+  hideSuccessToast();
+  return false;
+}
+
+/** Draws toasts above `children`. A touch on `children` hides a success toast and still lands. */
+export function ToastHost({ children }: PropsWithChildren): ReactNode {
   const insets = useSafeAreaInsets();
+  const { clearance } = useTabBarLayout();
+  const footerHeightPt = useFooterStore((footer) => footer.heightPt);
   return (
-    <Toast
-      config={{ success: renderToast, error: renderToast }}
-      topOffset={insets.top + HEADER_CLEARANCE_PT}
-    />
+    <>
+      <View onStartShouldSetResponderCapture={handleTouchStart} style={styles.content}>
+        {children}
+      </View>
+      <Toast
+        config={{ success: renderToast, error: renderToast }}
+        topOffset={insets.top + HEADER_CLEARANCE_PT}
+        bottomOffset={Math.max(clearance, footerHeightPt) + SPACING.md}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flex: 1 },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -66,5 +83,6 @@ const styles = StyleSheet.create({
     boxShadow: FLOATING_SHADOW,
   },
   error: { backgroundColor: COLORS.danger },
+  passive: { pointerEvents: 'none' },
   message: { flexShrink: 1, paddingVertical: SPACING.md },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Touchable } from '@/components/Button/Touchable';
 import { Icon } from '@/components/Icon/Icon';
-import { COLORS, FONTS, MIN_TARGET_PT, RADII, SPACING } from '@/constants/design';
+import { COLORS, FONTS, MAX_FONT_SCALES, MIN_TARGET_PT, RADII, SPACING } from '@/constants/design';
 
 const MAX_QUERY_LENGTH = 100;
 
@@ -24,7 +24,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactNo
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.body}
         style={styles.input}
         {...inputProps}
       />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/Button/Touchable';
 import { AppText } from '@/components/Text/AppText';
-import { COLORS, MIN_TARGET_PT, RADII, SPACING } from '@/constants/design';
+import { COLORS, MAX_FONT_SCALES, MIN_TARGET_PT, RADII, SPACING } from '@/constants/design';
 
 interface SegmentedControlProps<Value> {
   readonly label: string;
@@ -35,6 +35,7 @@ export function SegmentedControl<Value extends string | number>({
                 variant="captionStrong"
                 color={isSelected ? COLORS.onDark : COLORS.textSecondary}
                 isCentered
+                maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
               >
                 {option.label}
               </AppText>
@@ -58,7 +59,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.xs,
     borderRadius: RADII.pill,
   },
   selected: { backgroundColor: COLORS.text },

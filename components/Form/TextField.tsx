@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { AppText } from '@/components/Text/AppText';
-import { COLORS, FONTS, RADII, SPACING } from '@/constants/design';
+import { COLORS, FONTS, MAX_FONT_SCALES, RADII, SPACING } from '@/constants/design';
 
 export interface InputProps extends TextInputProps {
   readonly ref?: Ref<TextInput>;
@@ -38,7 +38,7 @@ export function TextField({
       {renderInput({
         'aria-label': label,
         accessibilityHint: message,
-        maxFontSizeMultiplier: 2,
+        maxFontSizeMultiplier: MAX_FONT_SCALES.body,
         placeholderTextColor: COLORS.placeholder,
         style: [styles.input, isFocused && styles.focused, !!errorMessage && styles.invalid],
         onFocus: (event) => {

@@ -1,12 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CircleButton } from '@/components/Button/CircleButton';
+import { ScreenFooter } from '@/components/Layout/ScreenFooter';
 import { AppText } from '@/components/Text/AppText';
-import { COLORS, MIN_TARGET_PT, SPACING } from '@/constants/design';
+import { COLORS, MAX_FONT_SCALES, MIN_TARGET_PT, SPACING } from '@/constants/design';
 import { ContentPaddingContext } from '@/context/content-padding-context';
-import { navigateBack } from '@/hooks/navigate-back';
+import { useNavigateBack } from '@/hooks/useNavigateBack';
 
 interface DetailScreenProps extends PropsWithChildren {
   readonly title: string;
@@ -26,14 +26,21 @@ export function DetailScreen({
   isFooterSticky = false,
   children,
 }: DetailScreenProps): ReactNode {
+  const navigateBack = useNavigateBack();
   const insets = useSafeAreaInsets();
   const paddingBottom = SPACING.xl + (footer ? 0 : insets.bottom);
-  const footerPadding = Math.max(insets.bottom, SPACING.md);
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.header}>
         <CircleButton icon="chevron-back" label="Back" onPress={navigateBack} />
-        <AppText role="heading" variant="headline" isCentered numberOfLines={1} style={styles.fill}>
+        <AppText
+          role="heading"
+          variant="headline"
+          isCentered
+          maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+          numberOfLines={1}
+          style={styles.fill}
+        >
           {title}
         </AppText>
         <View style={styles.action}>{action}</View>
@@ -41,15 +48,7 @@ export function DetailScreen({
       <ContentPaddingContext value={{ paddingTop: SPACING.xs, paddingBottom }}>
         <View style={styles.fill}>{children}</View>
       </ContentPaddingContext>
-      {footer && (
-        <KeyboardStickyView
-          enabled={isFooterSticky}
-          offset={{ opened: footerPadding - SPACING.md }}
-          style={[styles.footer, { paddingBottom: footerPadding }]}
-        >
-          {footer}
-        </KeyboardStickyView>
-      )}
+      {footer && <ScreenFooter isSticky={isFooterSticky}>{footer}</ScreenFooter>}
     </View>
   );
 }
@@ -65,12 +64,4 @@ const styles = StyleSheet.create({
   },
   fill: { flex: 1 },
   action: { minWidth: MIN_TARGET_PT },
-  footer: {
-    gap: SPACING.sm,
-    paddingTop: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderTopColor: COLORS.border,
-    backgroundColor: COLORS.card,
-  },
 });

@@ -37,26 +37,28 @@ export function ListRow({
     <>
       {icon && <IconCircle icon={icon} tone={isDestructive ? 'danger' : 'accent'} />}
       {leading}
-      <View style={styles.text}>
-        <AppText
-          variant={titleVariant}
-          color={isDestructive ? COLORS.danger : COLORS.text}
-          numberOfLines={2}
-        >
-          {title}
-        </AppText>
-        {!!subtitle && (
-          <AppText variant="caption" color={COLORS.textSecondary} numberOfLines={3}>
-            {subtitle}
+      <View style={[styles.content, !subtitle && styles.wrapping]}>
+        <View style={subtitle ? styles.text : styles.titleOnly}>
+          <AppText
+            variant={titleVariant}
+            color={isDestructive ? COLORS.danger : COLORS.text}
+            numberOfLines={2}
+          >
+            {title}
+          </AppText>
+          {!!subtitle && (
+            <AppText variant="caption" color={COLORS.textSecondary}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {!!value && (
+          <AppText color={COLORS.textSecondary} style={styles.value}>
+            {value}
           </AppText>
         )}
+        {trailing}
       </View>
-      {!!value && (
-        <AppText color={COLORS.textSecondary} style={styles.value}>
-          {value}
-        </AppText>
-      )}
-      {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color={COLORS.textSecondary} />}
     </>
   );
@@ -77,6 +79,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: SPACING.md },
+  // With large text, the value moves below a lone title and does not squeeze it.
+  wrapping: { flexWrap: 'wrap' },
   text: { flex: 1 },
-  value: { maxWidth: '55%', textAlign: 'right' },
+  titleOnly: { flexGrow: 1, flexShrink: 1 },
+  value: { flexShrink: 1 },
 });

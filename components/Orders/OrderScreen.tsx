@@ -10,16 +10,17 @@ import { ContactSummary } from '@/components/Orders/ContactSummary';
 import { ORDER_STAGE_TEXT } from '@/components/Orders/order-stage-text';
 import { OrderStatusCard } from '@/components/Orders/OrderStatusCard';
 import { SyncFailureNotice } from '@/components/Orders/SyncFailureNotice';
-import { navigateBack } from '@/hooks/navigate-back';
 import { useCloseBrowser } from '@/hooks/orders/useCloseBrowser';
 import { useOrderSync } from '@/hooks/orders/useOrderSync';
 import { usePaymentPolling } from '@/hooks/orders/usePaymentPolling';
+import { useNavigateBack } from '@/hooks/useNavigateBack';
 import { useRecords } from '@/hooks/useRecords';
 import { orderStore } from '@/store/order-store';
 import { getOrderStage, isOrderFinal } from '@/utils/orders/order-stage';
 
 /** `orderId` is the server's id, as in the return link, or the local id of a draft. */
 export function OrderScreen({ orderId }: { readonly orderId: string }): ReactNode {
+  const navigateBack = useNavigateBack();
   const order = useRecords(orderStore).find(({ id, serverId }) => [serverId, id].includes(orderId));
   const { isSyncing, hasFailed, startSync } = useOrderSync();
   usePaymentPolling(order);

@@ -32,11 +32,11 @@ export function OrdersScreen(): ReactNode {
         ListHeaderComponent={hasFailed ? <SyncFailureNotice onRetry={startSync} /> : null}
         ListEmptyComponent={
           <EmptyState
-            icon="cube"
+            icon="receipt-outline"
             title="No samples yet"
             message="A peel-and-stick sample shows a paint on your own wall before you buy the can."
           >
-            <Button label="Find a paint" onPress={() => router.navigate('/search')} />
+            <Button label="Search paints" onPress={() => router.navigate('/search')} />
           </EmptyState>
         }
       />

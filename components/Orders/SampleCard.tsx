@@ -8,7 +8,7 @@ import { AppText } from '@/components/Text/AppText';
 import { COLORS, SPACING } from '@/constants/design';
 import type { CatalogColor } from '@/types/catalog.types';
 import type { Scan } from '@/types/scan.types';
-import { formatColorSubtitle } from '@/utils/catalog/format-color-subtitle';
+import { formatColorLabels } from '@/utils/catalog/format-color-labels';
 
 function getScanWarning({ isCalibrated, method }: Scan): string | null {
   if (!isCalibrated)
@@ -23,6 +23,7 @@ interface SampleCardProps {
 }
 
 export function SampleCard({ color, scan }: SampleCardProps): ReactNode {
+  const { title, subtitle } = formatColorLabels(color);
   const warning = scan && getScanWarning(scan);
   return (
     <Card isPadded>
@@ -32,9 +33,9 @@ export function SampleCard({ color, scan }: SampleCardProps): ReactNode {
           <AppText variant="captionStrong" color={COLORS.accent}>
             Peel-and-stick sample
           </AppText>
-          <AppText variant="title">{color.name}</AppText>
+          <AppText variant="title">{title}</AppText>
           <AppText variant="caption" color={COLORS.textSecondary}>
-            {formatColorSubtitle(color).replace(' · ', '\n')}
+            {subtitle.replace(' · ', '\n')}
           </AppText>
         </View>
       </View>

@@ -7,7 +7,7 @@ export function SyncFailureNotice({ onRetry }: { readonly onRetry: () => void })
       tone="warning"
       icon="cloud-offline"
       message="We couldn’t check for updates. This is the last status we have."
-      action={{ label: 'Retry', onPress: onRetry }}
+      action={{ label: 'Try again', onPress: onRetry }}
     />
   );
 }

@@ -21,11 +21,9 @@ export function CrossReferenceList({ color }: { readonly color: CatalogColor }):
             key={system}
             leading={<Swatch hex={hex} size={44} />}
             title={code}
-            subtitle={system}
+            subtitle={deltaE === null ? `${system} · Approximate` : system}
             trailing={
-              deltaE === null ? (
-                <FigurePair caption="Approximate" />
-              ) : (
+              deltaE !== null && (
                 <FigurePair figure={formatDeltaE(deltaE)} caption={describeDeltaE(deltaE)} />
               )
             }

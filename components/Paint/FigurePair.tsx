@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/Text/AppText';
-import { COLORS } from '@/constants/design';
+import { COLORS, MAX_FONT_SCALES } from '@/constants/design';
 
 interface FigurePairProps {
-  readonly figure?: string;
+  readonly figure: string;
   readonly caption: string;
 }
 
@@ -12,8 +12,15 @@ interface FigurePairProps {
 export function FigurePair({ figure, caption }: FigurePairProps): ReactNode {
   return (
     <View style={styles.pair}>
-      {!!figure && <AppText variant="bodyStrong">{figure}</AppText>}
-      <AppText variant="caption" color={COLORS.textSecondary}>
+      <AppText maxFontSizeMultiplier={MAX_FONT_SCALES.compact} variant="bodyStrong">
+        {figure}
+      </AppText>
+      <AppText
+        maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+        variant="caption"
+        color={COLORS.textSecondary}
+        style={styles.caption}
+      >
         {caption}
       </AppText>
     </View>
@@ -21,5 +28,6 @@ export function FigurePair({ figure, caption }: FigurePairProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pair: { alignItems: 'flex-end' },
+  pair: { maxWidth: 98, alignItems: 'flex-end' },
+  caption: { textAlign: 'right' },
 });

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ListRow, type ListRowProps } from '@/components/List/ListRow';
 import { Swatch } from '@/components/Paint/Swatch';
 import type { CatalogColor } from '@/types/catalog.types';
-import { formatColorSubtitle } from '@/utils/catalog/format-color-subtitle';
+import { formatColorLabels } from '@/utils/catalog/format-color-labels';
 
 interface PaintRowProps extends Partial<ListRowProps> {
   readonly color: CatalogColor;
@@ -11,11 +11,11 @@ interface PaintRowProps extends Partial<ListRowProps> {
 }
 
 export function PaintRow({ color, note, ...rowProps }: PaintRowProps): ReactNode {
-  const subtitle = formatColorSubtitle(color);
+  const { title, subtitle } = formatColorLabels(color);
   return (
     <ListRow
       leading={<Swatch hex={color.hex} size={44} />}
-      title={color.name}
+      title={title}
       subtitle={note ? `${subtitle}\n${note}` : subtitle}
       {...rowProps}
     />

@@ -5,6 +5,7 @@ import { ListRow, type ListRowProps } from '@/components/List/ListRow';
 import { RowGroup } from '@/components/List/RowGroup';
 import { PlusBadge } from '@/components/Plus/PlusBadge';
 import { ReminderSheet } from '@/components/Reminders/ReminderSheet';
+import { usePlusFeatures } from '@/hooks/plus/usePlusFeatures';
 import { usePlusGate } from '@/hooks/plus/usePlusGate';
 import type { PlusFeature } from '@/types/billing.types';
 
@@ -20,7 +21,7 @@ function PlusToolRow({ feature, href, ...rowProps }: PlusToolRowProps): ReactNod
       {...rowProps}
       trailing={<PlusBadge />}
       hasChevron={hasPlus}
-      onPress={() => runWithPlus(feature, () => router.push(href))}
+      onPress={() => runWithPlus(feature, () => router.navigate(href))}
     />
   );
 }
@@ -32,6 +33,7 @@ interface PaintToolsProps {
 
 /** A section, header included, with the tools for one paint. */
 export function PaintTools({ colorId, scanId }: PaintToolsProps): ReactNode {
+  const plusFeatures = usePlusFeatures();
   const [isReminderOpen, setIsReminderOpen] = useState(false);
   return (
     <>
@@ -55,7 +57,7 @@ export function PaintTools({ colorId, scanId }: PaintToolsProps): ReactNode {
           feature="wall-preview"
           href={{ pathname: '/wall-preview', params: { colorId } }}
           icon="eye-outline"
-          title="Wall preview"
+          title={plusFeatures['wall-preview'].name}
           subtitle="See it in your room"
         />
         <ListRow

@@ -6,10 +6,10 @@ import { Icon } from '@/components/Icon/Icon';
 import { HarmonyButton } from '@/components/Palettes/HarmonyButton';
 import { AppText } from '@/components/Text/AppText';
 import { COLORS, MIN_TARGET_PT, SPACING } from '@/constants/design';
-import { MISSING_PAINT_NAME } from '@/constants/palettes';
+import { MISSING_PAINT_NAME, MISSING_PAINT_SUBTITLE } from '@/constants/palettes';
 import { openColorScreen } from '@/hooks/open-color-screen';
 import type { CatalogColor } from '@/types/catalog.types';
-import { formatColorSubtitle } from '@/utils/catalog/format-color-subtitle';
+import { formatColorLabels } from '@/utils/catalog/format-color-labels';
 import { chooseTextColor } from '@/utils/color/choose-text-color';
 
 interface ColorBandProps {
@@ -27,7 +27,9 @@ export function ColorBand({
   isDraggable,
   onOpenMenu,
 }: ColorBandProps): ReactNode {
-  const name = color?.name ?? MISSING_PAINT_NAME;
+  const { title, subtitle } = color
+    ? formatColorLabels(color)
+    : { title: MISSING_PAINT_NAME, subtitle: MISSING_PAINT_SUBTITLE };
   const backgroundColor = color?.hex ?? COLORS.card;
   const textColor = color ? chooseTextColor(color.hex) : COLORS.textSecondary;
 
@@ -38,10 +40,10 @@ export function ColorBand({
         style={[styles.label, { minHeight }]}
       >
         <AppText variant="title" color={textColor}>
-          {name}
+          {title}
         </AppText>
         <AppText variant="caption" color={textColor}>
-          {color ? formatColorSubtitle(color) : 'It isn’t in this version of the catalog'}
+          {subtitle}
         </AppText>
       </Touchable>
       {color && (
@@ -50,7 +52,7 @@ export function ColorBand({
         </View>
       )}
       <Touchable
-        aria-label={`Options for ${name}`}
+        aria-label={`Options for ${title}`}
         onPress={onOpenMenu}
         style={[styles.corner, styles.menu]}
       >

@@ -17,7 +17,7 @@ interface HarmonyButtonProps {
 export function HarmonyButton({ color, textColor }: HarmonyButtonProps): ReactNode {
   const { hasPlus, runWithPlus } = usePlusGate();
   const openHarmony = (): void =>
-    router.push({ pathname: '/harmony/[colorId]', params: { colorId: color.id } });
+    router.navigate({ pathname: '/harmony/[colorId]', params: { colorId: color.id } });
   return (
     <Touchable
       aria-label={`Harmony for ${color.name}`}

@@ -39,7 +39,7 @@ export function PalettesTabScreen(): ReactNode {
     title: 'Add from photo',
     subtitle: 'Five paints from any picture',
     trailing: hasPlus ? undefined : <PlusBadge />,
-    onPress: () => runWithPlus('photo', () => router.push('/photo-palette')),
+    onPress: () => runWithPlus('photo', () => router.navigate('/photo-palette')),
   };
 
   return (
@@ -51,7 +51,7 @@ export function PalettesTabScreen(): ReactNode {
             isOnDark
             icon="search"
             label="Search paints"
-            onPress={() => router.push('/search')}
+            onPress={() => router.navigate('/search')}
           />
           <CircleButton isOnDark icon="add" label="Create" onPress={() => setOpenSheet('menu')} />
         </>

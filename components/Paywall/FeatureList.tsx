@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { SectionHeader } from '@/components/Layout/SectionHeader';
 import { ListRow } from '@/components/List/ListRow';
 import { RowGroup } from '@/components/List/RowGroup';
-import { PLUS_FEATURES } from '@/constants/plus-features';
+import { usePlusFeatures } from '@/hooks/plus/usePlusFeatures';
 import type { PlusFeature } from '@/types/billing.types';
 
 export function FeatureList({
@@ -10,7 +10,8 @@ export function FeatureList({
 }: {
   readonly firstFeature?: PlusFeature;
 }): ReactNode {
-  const features = new Set([PLUS_FEATURES[firstFeature], ...Object.values(PLUS_FEATURES)]);
+  const plusFeatures = usePlusFeatures();
+  const features = new Set([plusFeatures[firstFeature], ...Object.values(plusFeatures)]);
   return (
     <>
       <SectionHeader title="What you get" />

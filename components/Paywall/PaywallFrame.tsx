@@ -5,8 +5,8 @@ import { CircleButton } from '@/components/Button/CircleButton';
 import { TextButton } from '@/components/Button/TextButton';
 import { HeaderGradient } from '@/components/Layout/HeaderGradient';
 import { COLORS, MIN_TARGET_PT, RADII, SPACING } from '@/constants/design';
-import { navigateBack } from '@/hooks/navigate-back';
 import { useRestorePurchases } from '@/hooks/plus/useRestorePurchases';
+import { useNavigateBack } from '@/hooks/useNavigateBack';
 
 const BAR_HEIGHT_PT = MIN_TARGET_PT + 2 * SPACING.sm;
 const INITIAL_HEADER_HEIGHT_PT = 170;
@@ -18,6 +18,7 @@ interface PaywallFrameProps extends PropsWithChildren {
 }
 
 export function PaywallFrame({ header, footer, children }: PaywallFrameProps): ReactNode {
+  const navigateBack = useNavigateBack();
   const insets = useSafeAreaInsets();
   const { isRestoring, restorePurchases } = useRestorePurchases();
   const [headerHeight, setHeaderHeight] = useState(INITIAL_HEADER_HEIGHT_PT);

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon/Icon';
 import { AppText } from '@/components/Text/AppText';
-import { COLORS, SPACING } from '@/constants/design';
-import { PLUS_FEATURES } from '@/constants/plus-features';
+import { COLORS, MAX_FONT_SCALES, SPACING } from '@/constants/design';
+import { usePlusFeatures } from '@/hooks/plus/usePlusFeatures';
 
 const FEATURE_COLUMNS = [
   ['scans', 'photo', 'spec'],
@@ -11,6 +11,7 @@ const FEATURE_COLUMNS = [
 ] as const;
 
 export function PaywallHeader({ subtitle }: { readonly subtitle: string }): ReactNode {
+  const plusFeatures = usePlusFeatures();
   return (
     <View style={styles.header}>
       <AppText role="heading" variant="display" color={COLORS.onDark}>
@@ -22,9 +23,14 @@ export function PaywallHeader({ subtitle }: { readonly subtitle: string }): Reac
           <View key={features[0]} style={styles.column}>
             {features.map((feature) => (
               <View key={feature} style={styles.feature}>
-                <Icon name={PLUS_FEATURES[feature].icon} size={17} color={COLORS.onDark} />
-                <AppText variant="bodyStrong" color={COLORS.onDark} style={styles.label}>
-                  {PLUS_FEATURES[feature].name}
+                <Icon name={plusFeatures[feature].icon} size={17} color={COLORS.onDark} />
+                <AppText
+                  variant="bodyStrong"
+                  color={COLORS.onDark}
+                  maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+                  style={styles.label}
+                >
+                  {plusFeatures[feature].name}
                 </AppText>
               </View>
             ))}

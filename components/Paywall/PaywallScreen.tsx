@@ -10,10 +10,10 @@ import { PaywallHeader } from '@/components/Paywall/PaywallHeader';
 import { PlanPicker } from '@/components/Paywall/PlanPicker';
 import { PurchasePanel } from '@/components/Paywall/PurchasePanel';
 import { StoreUnavailable } from '@/components/Paywall/StoreUnavailable';
-import { PLUS_FEATURES } from '@/constants/plus-features';
-import { navigateBack } from '@/hooks/navigate-back';
 import { usePaywall } from '@/hooks/plus/usePaywall';
+import { usePlusFeatures } from '@/hooks/plus/usePlusFeatures';
 import { useProducts } from '@/hooks/plus/useProducts';
+import { useNavigateBack } from '@/hooks/useNavigateBack';
 import type { Plan, PlusFeature } from '@/types/billing.types';
 
 interface PaywallScreenProps {
@@ -22,6 +22,8 @@ interface PaywallScreenProps {
 }
 
 export function PaywallScreen({ feature }: PaywallScreenProps): ReactNode {
+  const plusFeatures = usePlusFeatures();
+  const navigateBack = useNavigateBack();
   const { ownedPlan, purchaseStatus, isPurchasing, buyProduct } = usePaywall();
   const { products, isLoading, reloadProducts } = useProducts();
   const [selectedPlan, setSelectedPlan] = useState<Plan>('yearly');
@@ -30,7 +32,7 @@ export function PaywallScreen({ feature }: PaywallScreenProps): ReactNode {
   const product = ownedPlan
     ? products.find(({ plan }) => plan === 'lifetime' && plan !== ownedPlan)
     : (products.find(({ plan }) => plan === selectedPlan) ?? products.at(0));
-  const reason = feature ? PLUS_FEATURES[feature].reason : 'Every tool for getting the color right';
+  const reason = feature ? plusFeatures[feature].reason : 'Every tool for getting the color right';
 
   const renderBody = (): ReactNode => {
     if (ownedPlan) return <OwnedPlan />;

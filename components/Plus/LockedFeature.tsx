@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button/Button';
 import { EmptyState } from '@/components/Feedback/EmptyState';
-import { PLUS_FEATURES } from '@/constants/plus-features';
 import { openPaywall } from '@/hooks/plus/open-paywall';
+import { usePlusFeatures } from '@/hooks/plus/usePlusFeatures';
 import { useRestorePurchases } from '@/hooks/plus/useRestorePurchases';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { entitlementStore } from '@/store/entitlement-store';
@@ -11,6 +11,7 @@ import { describePlanStatus } from '@/utils/billing/describe-plan-status';
 
 /** Offers Plus to a free user, and a new check to a buyer whose offline allowance has run out. */
 export function LockedFeature({ feature }: { readonly feature: PlusFeature }): ReactNode {
+  const plusFeatures = usePlusFeatures();
   const record = useStoredValue(entitlementStore);
   const { isRestoring, restorePurchases } = useRestorePurchases();
 
@@ -23,7 +24,7 @@ export function LockedFeature({ feature }: { readonly feature: PlusFeature }): R
     );
   }
 
-  const { reason, description } = PLUS_FEATURES[feature];
+  const { reason, description } = plusFeatures[feature];
   return (
     <EmptyState icon="lock-closed" title={reason} message={description}>
       <Button label="See Plus plans" onPress={() => openPaywall(feature)} />

@@ -77,8 +77,8 @@ export function MembersSheet<Member extends ProjectMember>({
         )}
       />
       <ButtonRow>
-        <Button variant={records.length > 0 ? 'secondary' : 'primary'} {...createAction} />
-        {records.length > 0 && <Button label="Done" onPress={onClose} />}
+        <Button variant="secondary" {...createAction} />
+        <Button label="Done" onPress={onClose} />
       </ButtonRow>
     </Sheet>
   );

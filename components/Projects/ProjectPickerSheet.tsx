@@ -32,7 +32,7 @@ export function ProjectPickerSheet({
 
   if (isCreating) return <ProjectFormSheet onSaved={onSelect} onClose={onClose} />;
   return (
-    <Sheet title="Move to a project" onClose={onClose}>
+    <Sheet title="Choose a project" onClose={onClose}>
       <SearchableRows
         noun="project"
         records={projects}

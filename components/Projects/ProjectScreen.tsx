@@ -8,6 +8,7 @@ import { PaletteNameSheet } from '@/components/Palettes/PaletteNameSheet';
 import { MembersSheet } from '@/components/Projects/MembersSheet';
 import { ProjectBody } from '@/components/Projects/ProjectBody';
 import { ProjectFormSheet } from '@/components/Projects/ProjectFormSheet';
+import { NewRoomSheet } from '@/components/Rooms/NewRoomSheet';
 import { MenuSheet } from '@/components/Sheet/MenuSheet';
 import { useRetainedRecord } from '@/hooks/palettes/useRetainedRecord';
 import { usePlusGate } from '@/hooks/plus/usePlusGate';
@@ -18,7 +19,7 @@ import { projectStore } from '@/store/project-store';
 import { roomStore } from '@/store/room-store';
 import type { Project } from '@/types/project.types';
 
-type SheetName = 'menu' | 'details' | 'palettes' | 'new-palette' | 'rooms';
+type SheetName = 'menu' | 'details' | 'palettes' | 'new-palette' | 'rooms' | 'new-room';
 
 export function ProjectScreen({ projectId }: { readonly projectId: string }): ReactNode {
   const [project, retainProject] = useRetainedRecord(projectStore, projectId);
@@ -39,8 +40,17 @@ function ProjectDetail({ project, onBeforeDelete }: ProjectDetailProps): ReactNo
   const deleteProject = useDeleteProject(project, onBeforeDelete);
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+
+  // With nothing to choose from, the checklist is skipped.
+  const editSection = (section: SheetName): void => {
+    if (section === 'palettes' && paletteStore.listRecords().length === 0)
+      setOpenSheet('new-palette');
+    else if (section === 'rooms' && roomStore.listRecords().length === 0) setOpenSheet('new-room');
+    else setOpenSheet(section);
+  };
+
   const openExport = (): void =>
-    router.push({ pathname: '/export-spec/[projectId]', params: { projectId } });
+    router.navigate({ pathname: '/export-spec/[projectId]', params: { projectId } });
 
   return (
     <DetailScreen
@@ -60,7 +70,7 @@ function ProjectDetail({ project, onBeforeDelete }: ProjectDetailProps): ReactNo
         />
       }
     >
-      <ProjectBody project={project} palettes={palettes} rooms={rooms} onEdit={setOpenSheet} />
+      <ProjectBody project={project} palettes={palettes} rooms={rooms} onEdit={editSection} />
       {openSheet === 'menu' && (
         <MenuSheet
           title={project.name}
@@ -100,9 +110,12 @@ function ProjectDetail({ project, onBeforeDelete }: ProjectDetailProps): ReactNo
           projectId={projectId}
           store={roomStore}
           listColorIds={({ colorId }) => (colorId ? [colorId] : [])}
-          createAction={{ label: 'Go to Rooms', onPress: () => router.dismissTo('/rooms') }}
+          createAction={{ label: 'New room', onPress: () => setOpenSheet('new-room') }}
           onClose={closeSheet}
         />
+      )}
+      {openSheet === 'new-room' && (
+        <NewRoomSheet navigationMethod="navigate" projectId={projectId} onClose={closeSheet} />
       )}
     </DetailScreen>
   );

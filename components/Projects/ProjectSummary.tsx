@@ -6,7 +6,7 @@ import { Icon } from '@/components/Icon/Icon';
 import { ClientLogo } from '@/components/Projects/ClientLogo';
 import { MenuSheet } from '@/components/Sheet/MenuSheet';
 import { AppText } from '@/components/Text/AppText';
-import { COLORS, SPACING } from '@/constants/design';
+import { COLORS, MAX_FONT_SCALES, SPACING } from '@/constants/design';
 import { useLogoEditor } from '@/hooks/projects/useLogoEditor';
 import type { Project } from '@/types/project.types';
 
@@ -40,7 +40,7 @@ export function ProjectSummary({ project, onEdit }: ProjectSummaryProps): ReactN
           <AppText
             variant="tab"
             color={COLORS.accent}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
             style={styles.logoLabel}
           >
             Add logo

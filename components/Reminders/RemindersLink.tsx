@@ -26,7 +26,7 @@ export function RemindersLink({
       subtitle={dueCount > 0 ? 'Time to reorder' : upcomingText}
       trailing={dueCount > 0 && <Badge label={`${dueCount} due`} tone="warning" />}
       hasChevron
-      onPress={() => router.push('/reminders')}
+      onPress={() => router.navigate('/reminders')}
     />
   );
 }

@@ -30,7 +30,7 @@ export function RemindersScreen(): ReactNode {
   return (
     <DetailScreen
       title="Reminders"
-      footer={<Button label="Add a reminder" icon="add" onPress={addReminder} />}
+      footer={<Button label="New reminder" icon="add" onPress={addReminder} />}
     >
       <ScreenList
         data={reminders}

@@ -4,8 +4,7 @@ import { Chip } from '@/components/Chip/Chip';
 import { ChipRow } from '@/components/Chip/ChipRow';
 import { Notice } from '@/components/Feedback/Notice';
 import { SectionHeader } from '@/components/Layout/SectionHeader';
-import { RowGroup } from '@/components/List/RowGroup';
-import { MatchRow } from '@/components/Paint/MatchRow';
+import { MatchList } from '@/components/Paint/MatchList';
 import { useCatalog } from '@/hooks/useCatalog';
 import type { Scan } from '@/types/scan.types';
 import { findNearestColors } from '@/utils/catalog/find-nearest-colors';
@@ -48,11 +47,7 @@ export function ClosestPaints({ scan }: { readonly scan: Scan }): ReactNode {
         />
       )}
       <View role="group" aria-label="Closest paints">
-        <RowGroup>
-          {matches.map((match) => (
-            <MatchRow key={match.color.id} match={match} scanId={scan.id} />
-          ))}
-        </RowGroup>
+        <MatchList matches={matches} scanId={scan.id} />
       </View>
     </>
   );

@@ -11,11 +11,12 @@ import { openResultScreen } from '@/hooks/scan/open-result-screen';
 import { useBestMatch } from '@/hooks/scan/useBestMatch';
 import { useDeleteScan } from '@/hooks/scan/useDeleteScan';
 import type { Scan } from '@/types/scan.types';
-import { formatColorSubtitle } from '@/utils/catalog/format-color-subtitle';
+import { formatColorLabels } from '@/utils/catalog/format-color-labels';
 import { formatScanTime } from '@/utils/scan/format-scan-time';
 
 export function RecentScanCard({ scan }: { readonly scan: Scan }): ReactNode {
   const { color } = useBestMatch(scan);
+  const { title, subtitle } = formatColorLabels(color);
   const deleteScan = useDeleteScan();
   return (
     <Card>
@@ -24,10 +25,10 @@ export function RecentScanCard({ scan }: { readonly scan: Scan }): ReactNode {
         <View style={styles.details}>
           <View style={styles.text}>
             <AppText variant="headline" numberOfLines={2}>
-              {color.name}
+              {title}
             </AppText>
             <AppText variant="caption" color={COLORS.textSecondary}>
-              {formatColorSubtitle(color)}
+              {subtitle}
             </AppText>
             <AppText variant="caption" color={COLORS.textSecondary}>
               {formatScanTime(scan.createdAt)}

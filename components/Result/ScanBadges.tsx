@@ -1,20 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge, type BadgeProps } from '@/components/Chip/Badge';
-import type { Scan, ScanMethod } from '@/types/scan.types';
-
-const METHOD_BADGES: Record<ScanMethod, BadgeProps> = {
-  standard: { label: 'Standard', icon: 'sunny' },
-  flash: { label: 'Flash-verified', icon: 'flash' },
-  ambient: { label: 'Ambient estimate', icon: 'bulb', tone: 'warning' },
-};
+import { Badge } from '@/components/Chip/Badge';
+import { listScanBadges } from '@/components/Result/list-scan-badges';
+import type { Scan } from '@/types/scan.types';
 
 /** The labels that accompany a scan wherever it appears. */
 export function ScanBadges({ scan }: { readonly scan: Scan }): ReactNode {
   return (
     <View style={styles.badges}>
-      {!scan.isCalibrated && <Badge label="Rough match" icon="alert-circle" tone="warning" />}
-      <Badge {...METHOD_BADGES[scan.method]} />
+      {listScanBadges(scan).map((badge) => (
+        <Badge key={badge.label} {...badge} />
+      ))}
     </View>
   );
 }

@@ -27,7 +27,13 @@ export function ShareCardSheet({ scan, match, onClose }: ShareCardSheetProps): R
   };
 
   return (
-    <Sheet title="Share this match" onClose={onClose}>
+    <Sheet
+      title="Share this match"
+      footer={
+        <Button label="Share" icon="share-outline" isLoading={isSharing} onPress={shareAndClose} />
+      }
+      onClose={onClose}
+    >
       <Card>
         <View ref={cardRef} collapsable={false} style={styles.image}>
           <MatchSummary scan={scan} match={match}>
@@ -43,7 +49,6 @@ export function ShareCardSheet({ scan, match, onClose }: ShareCardSheetProps): R
           </View>
         </View>
       </Card>
-      <Button label="Share" icon="share-outline" isLoading={isSharing} onPress={shareAndClose} />
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { Button } from '@/components/Button/Button';
 import { EmptyState } from '@/components/Feedback/EmptyState';
 import type { IconName } from '@/components/Icon/Icon';
@@ -41,13 +41,17 @@ const FAILURE_TEXT: Readonly<
   },
 };
 
-export function RoomScanFailureState({ reason }: { readonly reason: RoomScanFailure }): ReactNode {
+export function RoomScanFailureState({
+  reason,
+  children,
+}: PropsWithChildren<{ readonly reason: RoomScanFailure }>): ReactNode {
   const { links } = useServices();
   return (
     <EmptyState tone="warning" {...FAILURE_TEXT[reason]}>
       {reason === 'camera-denied' && (
         <Button label="Open Settings" variant="secondary" onPress={() => links.openSettings()} />
       )}
+      {children}
     </EmptyState>
   );
 }

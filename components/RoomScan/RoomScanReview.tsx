@@ -58,7 +58,7 @@ export function RoomScanReview({
         <RoomNameSheet
           title="Name this room"
           submitLabel="Save"
-          onSubmit={async (name) => setSavedRoomId(await saveNewRoom(clock, name, geometry))}
+          onSubmit={async (name) => setSavedRoomId(await saveNewRoom(clock, { name, ...geometry }))}
           onClose={() => setIsNaming(false)}
         />
       )}

@@ -39,11 +39,16 @@ export function RoomScanScreen(): ReactNode {
         {state.status === 'cancelled' && (
           <Notice tone="neutral" message="Scan canceled. Nothing was saved." />
         )}
-        {(state.status === 'idle' || state.status === 'cancelled') && <RoomScanGuide />}
-        {state.status === 'failed' && <RoomScanFailureState reason={state.reason} />}
-        {isSupported ? (
-          manualEntryButton
-        ) : (
+        {(state.status === 'idle' || state.status === 'cancelled') && (
+          <>
+            <RoomScanGuide />
+            {manualEntryButton}
+          </>
+        )}
+        {state.status === 'failed' && (
+          <RoomScanFailureState reason={state.reason}>{manualEntryButton}</RoomScanFailureState>
+        )}
+        {!isSupported && (
           <EmptyState
             icon="create-outline"
             title="This phone can’t scan rooms"

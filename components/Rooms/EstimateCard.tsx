@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/Card/Card';
 import { Notice } from '@/components/Feedback/Notice';
 import { Divider } from '@/components/List/Divider';
@@ -26,11 +26,13 @@ interface EstimateCardProps {
 /** The drawing and the figures, followed by a notice if the openings do not fit the walls. */
 export function EstimateCard({ room, hex }: EstimateCardProps): ReactNode {
   const unitSystem = useUnitSystem();
+  const { fontScale } = useWindowDimensions();
   const [widthPt, setWidthPt] = useState(Infinity);
   const estimate = estimatePaint(room);
   const quantity = formatPaintQuantity(estimate, unitSystem);
   const area = formatArea(estimate.netAreaM2, unitSystem);
-  const isLarge = Math.max(quantity.length, area.length) * CARD_WIDTH_PER_CHARACTER_PT <= widthPt;
+  const isLarge =
+    Math.max(quantity.length, area.length) * CARD_WIDTH_PER_CHARACTER_PT * fontScale <= widthPt;
   const omittedCount =
     room.openings.length - positionOpenings(room).flatMap(({ openings }) => openings).length;
 

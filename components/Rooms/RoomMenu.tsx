@@ -37,7 +37,7 @@ export function RoomMenu({ room, onDelete }: RoomMenuProps): ReactNode {
         <MenuSheet
           title={room.name}
           items={[
-            { icon: 'pencil-outline', title: 'Rename', onPress: () => setOpenSheet('rename') },
+            { icon: 'create-outline', title: 'Rename', onPress: () => setOpenSheet('rename') },
             {
               icon: 'trash-outline',
               title: 'Delete room',

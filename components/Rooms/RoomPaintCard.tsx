@@ -45,7 +45,7 @@ export function RoomPaintCard({ room }: { readonly room: Room }): ReactNode {
           <ListRow
             icon="color-fill-outline"
             title="Choose a paint"
-            subtitle="Search by name or code"
+            subtitle="From a scan, or by name or code"
             onPress={choosePaint}
           />
         )}

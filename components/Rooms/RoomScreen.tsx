@@ -7,9 +7,9 @@ import { RoomEditor } from '@/components/Rooms/RoomEditor';
 import { RoomLinks } from '@/components/Rooms/RoomLinks';
 import { RoomMenu } from '@/components/Rooms/RoomMenu';
 import { RoomPaintCard } from '@/components/Rooms/RoomPaintCard';
-import { navigateBack } from '@/hooks/navigate-back';
 import { usePaint } from '@/hooks/rooms/usePaint';
 import { useAction } from '@/hooks/useAction';
+import { useNavigateBack } from '@/hooks/useNavigateBack';
 import { useRecord } from '@/hooks/useRecord';
 import { roomStore } from '@/store/room-store';
 import type { Room } from '@/types/room.types';
@@ -21,6 +21,7 @@ interface RoomScreenProps {
 }
 
 export function RoomScreen({ roomId, isNew }: RoomScreenProps): ReactNode {
+  const navigateBack = useNavigateBack();
   const { runAction } = useAction();
   // Keeps the room on screen, in place of "Not found", while the screen slides away after a deletion.
   const [deletedRoom, setDeletedRoom] = useState<Room | null>(null);

@@ -26,7 +26,7 @@ export function RoomsScreen(): ReactNode {
   return (
     <TabScreen
       title="Rooms"
-      actions={<CircleButton icon="add" label="New room" isOnDark onPress={addRoom} />}
+      actions={<CircleButton icon="add" label="Create a room" isOnDark onPress={addRoom} />}
     >
       <ScreenList
         data={rooms}
@@ -42,20 +42,20 @@ export function RoomsScreen(): ReactNode {
             title="Buy the right amount"
             message="Measure a room to see how much paint it needs."
           >
-            <Button label="Add a room" icon="add" onPress={addRoom} />
+            <Button label="New room" icon="add" onPress={addRoom} />
           </EmptyState>
         }
       />
       {openSheet === 'method' && (
         <MenuSheet
-          title="Add a room"
+          title="New room"
           items={[
             {
               icon: 'scan-outline',
               title: 'Scan the room',
               subtitle: 'The depth sensor measures it for you',
               hasChevron: true,
-              onPress: () => router.push('/room-scan'),
+              onPress: () => router.navigate('/room-scan'),
             },
             {
               icon: 'create-outline',
@@ -68,7 +68,7 @@ export function RoomsScreen(): ReactNode {
           onClose={closeSheet}
         />
       )}
-      {openSheet === 'name' && <NewRoomSheet navigationMethod="push" onClose={closeSheet} />}
+      {openSheet === 'name' && <NewRoomSheet navigationMethod="navigate" onClose={closeSheet} />}
     </TabScreen>
   );
 }

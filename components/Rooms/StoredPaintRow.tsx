@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { IconCircle } from '@/components/Icon/IconCircle';
 import { ListRow, type ListRowProps } from '@/components/List/ListRow';
 import { PaintRow } from '@/components/Paint/PaintRow';
+import { MISSING_PAINT_NAME, MISSING_PAINT_SUBTITLE } from '@/constants/palettes';
 import { usePaint } from '@/hooks/rooms/usePaint';
 
 interface StoredPaintRowProps extends Pick<ListRowProps, 'onPress' | 'hasChevron'> {
@@ -15,8 +16,8 @@ export function StoredPaintRow({ colorId, ...rowProps }: StoredPaintRowProps): R
   return (
     <ListRow
       leading={<IconCircle icon="help" size={44} tone="neutral" />}
-      title="Unlisted paint"
-      subtitle="Not in this phone’s catalog"
+      title={MISSING_PAINT_NAME}
+      subtitle={MISSING_PAINT_SUBTITLE}
     />
   );
 }

@@ -16,6 +16,8 @@ export function LightChip(): ReactNode {
   const lightState = isRefused ? prompt.lightState : meteredState;
   const light = lightState && LIGHT_LABELS[lightState];
   useAnnouncement(light && `${light.label}. ${light.coaching}.`);
+  // The meter pauses during a prompt, and its last state could contradict the prompt's text.
+  if (prompt && !isRefused) return null;
 
   return (
     <View accessible role="status" style={[styles.meter, isRefused && styles.aboveSheet]}>

@@ -19,8 +19,7 @@ import type { LightRefusal } from '@/types/scan.types';
 const REFUSAL_TEXT = {
   warm: {
     title: 'This light is too warm',
-    message:
-      'Lamp light makes paint look more yellow than it is. Turn off lamps and let daylight in.',
+    message: 'Lamp light makes paint look more yellow than it is, so the match would be wrong.',
   },
   dim: {
     title: 'This light is too dim',

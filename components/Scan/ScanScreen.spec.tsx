@@ -41,6 +41,6 @@ it('announces the light state and its coaching to screen readers', async () => {
   await renderScanScreen();
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-    'Dim. Open the curtains or add light.',
+    'Dim. Add light, or capture to use flash.',
   );
 });

@@ -9,7 +9,7 @@ interface LightLabel {
 
 export const LIGHT_LABELS: Record<LightState, LightLabel> = {
   good: { icon: 'sunny', label: 'Good light', coaching: 'Fill the square with one color' },
-  warm: { icon: 'bulb', label: 'Warm', coaching: 'Turn off lamps and let daylight in' },
-  dim: { icon: 'moon', label: 'Dim', coaching: 'Open the curtains or add light' },
+  warm: { icon: 'bulb', label: 'Warm', coaching: 'Find daylight, or capture to use flash' },
+  dim: { icon: 'moon', label: 'Dim', coaching: 'Add light, or capture to use flash' },
   shadow: { icon: 'partly-sunny', label: 'Shadow', coaching: 'Step aside to clear the shadow' },
 };

@@ -1,21 +1,26 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button/Button';
-import { Card } from '@/components/Card/Card';
 import { EmptyState } from '@/components/Feedback/EmptyState';
 import { ScreenList } from '@/components/Layout/ScreenList';
+import { Divider } from '@/components/List/Divider';
 import { PaintRow } from '@/components/Paint/PaintRow';
-import { SPACING } from '@/constants/design';
+import type { PaintSelectionProps } from '@/components/Search/SearchSuggestions';
+import { COLORS, RADII } from '@/constants/design';
 import { useCatalog } from '@/hooks/useCatalog';
-import type { CatalogColor } from '@/types/catalog.types';
 import { searchColors } from '@/utils/catalog/search-colors';
 
-interface SearchResultsProps {
+interface SearchResultsProps extends PaintSelectionProps {
   readonly query: string;
-  readonly onSelect: (color: CatalogColor) => void;
   readonly onClear: () => void;
 }
 
-export function SearchResults({ query, onSelect, onClear }: SearchResultsProps): ReactNode {
+export function SearchResults({
+  query,
+  isPicker,
+  onSelect,
+  onClear,
+}: SearchResultsProps): ReactNode {
   const colors = searchColors(useCatalog(), query);
   // As the header, the empty state keeps to the top of the list, clear of the keyboard.
   const emptyState = (
@@ -30,13 +35,28 @@ export function SearchResults({ query, onSelect, onClear }: SearchResultsProps):
   return (
     <ScreenList
       data={colors}
-      contentContainerStyle={{ gap: SPACING.sm }}
+      contentContainerStyle={styles.list}
       ListHeaderComponent={colors.length === 0 ? emptyState : null}
-      renderItem={({ item: color }) => (
-        <Card>
-          <PaintRow color={color} onPress={() => onSelect(color)} />
-        </Card>
+      ItemSeparatorComponent={Divider}
+      renderItem={({ item: color, index }) => (
+        <View
+          style={[
+            styles.row,
+            index === 0 && styles.first,
+            index === colors.length - 1 && styles.last,
+          ]}
+        >
+          <PaintRow color={color} hasChevron={!isPicker} onPress={() => onSelect(color)} />
+        </View>
       )}
     />
   );
 }
+
+// The virtualized rows together draw one card.
+const styles = StyleSheet.create({
+  list: { gap: 0 },
+  row: { backgroundColor: COLORS.card },
+  first: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  last: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
+});

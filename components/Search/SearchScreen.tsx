@@ -5,12 +5,13 @@ import { DetailScreen } from '@/components/Layout/DetailScreen';
 import { SearchResults } from '@/components/Search/SearchResults';
 import { SearchSuggestions } from '@/components/Search/SearchSuggestions';
 import { SPACING } from '@/constants/design';
-import { navigateBack } from '@/hooks/navigate-back';
 import { openColorScreen } from '@/hooks/open-color-screen';
 import { settleColorPick } from '@/hooks/pick-color';
+import { useNavigateBack } from '@/hooks/useNavigateBack';
 import type { CatalogColor } from '@/types/catalog.types';
 
 export function SearchScreen({ isPicker }: { readonly isPicker: boolean }): ReactNode {
+  const navigateBack = useNavigateBack();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
   useEffect(() => (isPicker ? () => settleColorPick(null) : undefined), [isPicker]);
@@ -23,14 +24,19 @@ export function SearchScreen({ isPicker }: { readonly isPicker: boolean }): Reac
   };
 
   return (
-    <DetailScreen title={isPicker ? 'Choose a paint' : 'Find a paint'}>
+    <DetailScreen title={isPicker ? 'Choose a paint' : 'Search paints'}>
       <View style={styles.field}>
         <SearchField autoFocus label="Paint name or code" value={query} onChangeText={setQuery} />
       </View>
       {deferredQuery === '' ? (
-        <SearchSuggestions onSelect={selectColor} />
+        <SearchSuggestions isPicker={isPicker} onSelect={selectColor} />
       ) : (
-        <SearchResults query={deferredQuery} onSelect={selectColor} onClear={() => setQuery('')} />
+        <SearchResults
+          query={deferredQuery}
+          isPicker={isPicker}
+          onSelect={selectColor}
+          onClear={() => setQuery('')}
+        />
       )}
     </DetailScreen>
   );

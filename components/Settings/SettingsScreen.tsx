@@ -26,7 +26,7 @@ export function SettingsScreen(): ReactNode {
         <SectionHeader title="Your work" />
         <RowGroup>
           <RouteRow icon="time-outline" title="Recent scans" href="/scans" />
-          <RouteRow icon="cube-outline" title="Sample orders" href="/orders" />
+          <RouteRow icon="receipt-outline" title="Sample orders" href="/orders" />
           <RouteRow icon="alarm-outline" title="Reminders" href="/reminders" />
           <RouteRow
             icon="archive-outline"

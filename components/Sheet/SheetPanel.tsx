@@ -14,16 +14,22 @@ export interface SheetProps extends PropsWithChildren {
   readonly title: string;
   /** Replaces the plain title. */
   readonly header?: ReactNode;
+  /** Pinned below the scrolling content. */
+  readonly footer?: ReactNode;
   /** Called on a drag down, a tap outside and Android back. The sheet stays until unmounted. */
   readonly onClose: () => void;
 }
 
-export function SheetPanel({ title, header, onClose, children }: SheetProps): ReactNode {
+export function SheetPanel({ title, header, footer, onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
+  const paddingBottom = insets.bottom + SPACING.md;
   const isScrollable = contentHeight > viewportHeight + 1;
-  const { dragGesture, panelStyle, scrimStyle } = useSheetMotion({ isScrollable, onClose });
+  const { isEntering, dragGesture, panelStyle, scrimStyle } = useSheetMotion({
+    isScrollable,
+    onClose,
+  });
   useEffect(() => registerOpenSheet(), []);
   useAndroidBack(onClose);
 
@@ -60,19 +66,23 @@ export function SheetPanel({ title, header, onClose, children }: SheetProps): Re
             </View>
             <ScrollView
               scrollEnabled={isScrollable}
+              tabIndex={isScrollable && footer ? 0 : undefined}
               keyboardShouldPersistTaps="handled"
               onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
               onContentSizeChange={(_, height) => setContentHeight(height)}
               contentContainerStyle={[
                 styles.content,
-                { paddingBottom: insets.bottom + SPACING.md },
+                { paddingBottom: footer ? SPACING.md : paddingBottom },
               ]}
             >
               {children}
             </ScrollView>
+            {footer && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
           </Animated.View>
         </GestureDetector>
       </KeyboardAvoidingView>
+      {/* Absorbs the second tap of a double tap, which would submit or dismiss the sheet. */}
+      {isEntering && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </Animated.View>
   );
 }
@@ -97,4 +107,5 @@ const styles = StyleSheet.create({
   },
   header: { padding: SPACING.lg, paddingBottom: SPACING.sm },
   content: { gap: SPACING.md, paddingTop: SPACING.xs, paddingHorizontal: SPACING.lg },
+  footer: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.lg },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { COLORS, TYPOGRAPHY } from '@/constants/design';
+import { COLORS, MAX_FONT_SCALES, TYPOGRAPHY } from '@/constants/design';
 
 interface AppTextProps extends TextProps {
   readonly variant?: keyof typeof TYPOGRAPHY;
@@ -17,7 +17,11 @@ export function AppText({
 }: AppTextProps): ReactNode {
   return (
     <Text
-      maxFontSizeMultiplier={variant === 'display' ? 1.4 : 2}
+      maxFontSizeMultiplier={
+        variant === 'display' || variant === 'title'
+          ? MAX_FONT_SCALES.heading
+          : MAX_FONT_SCALES.body
+      }
       style={[TYPOGRAPHY[variant], { color }, isCentered && { textAlign: 'center' }, style]}
       {...textProps}
     />

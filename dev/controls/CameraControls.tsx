@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Notice } from '@/components/Feedback/Notice';
 import { useCameraSettings, type CameraSettings } from '@/dev/camera/camera-settings';
 import { ChoiceControl } from '@/dev/controls/ChoiceControl';
 import { ControlSection } from '@/dev/controls/ControlSection';
@@ -31,6 +32,7 @@ function SettingControl<Name extends keyof CameraSettings>({
 export function CameraControls(): ReactNode {
   return (
     <ControlSection title="Camera">
+      <Notice message="The camera is simulated. Choose a paint and a light here, then tap Calibrate, Read the paper and the shutter. After changing the light, calibrate again." />
       <SettingControl
         name="paintHex"
         label="Paint"

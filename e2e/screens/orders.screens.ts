@@ -105,11 +105,11 @@ test('empty order list', async ({ app }) => {
 
 test('order list and statuses', async ({ app, page }) => {
   await app.launch({ path: '/orders', records: { order: ORDERS } });
-  await expect(app.getButton('Retry')).toBeVisible();
+  await expect(app.getButton('Try again')).toBeVisible();
   await app.captureScreen('orders-offline');
 
   await page.route(STATUS_URL_PATTERN, answerStatus);
-  await app.tapButton('Retry');
+  await app.tapButton('Try again');
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await app.captureScreen('orders-list');
 

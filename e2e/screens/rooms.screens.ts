@@ -43,9 +43,9 @@ const ROOMS = [
 
 test('rooms tab and manual entry', async ({ app, page }) => {
   await app.launch({ path: '/rooms' });
-  await expect(app.getButton('Add a room')).toBeVisible();
+  await expect(app.getButton('New room')).toBeVisible();
   await app.captureScreen('rooms-empty');
-  await app.tapButton('Add a room');
+  await app.tapButton('New room');
   await app.captureScreen('rooms-method');
   await app.tapButton(/Enter measurements/);
   await app.tapButton('Bedroom');

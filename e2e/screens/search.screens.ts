@@ -1,4 +1,5 @@
 import { expect, test } from '@/e2e/support/fixtures';
+import { createScan } from '@/test/create-scan';
 
 test('search and color screens', async ({ app, page }) => {
   await app.launch({ path: '/search' });
@@ -17,6 +18,19 @@ test('search and color screens', async ({ app, page }) => {
   await expect(app.getButton('Order sample')).toBeVisible();
   await app.captureScreen('color-top');
 
+  await app.getText('Closest in other brands').evaluate((element) => element.scrollIntoView());
+  await app.captureScreen('color-matches');
+
   await app.getText('Approximate').scrollIntoViewIfNeeded();
   await app.captureScreen('color-codes');
+});
+
+test('paint picker', async ({ app }) => {
+  await app.launch({
+    path: '/search?mode=pick',
+    records: { scan: [createScan({ hex: '#2C3D50', method: 'ambient', isCalibrated: false })] },
+    values: { taste: { likedColorIds: ['sherwin-williams-sw-7757', 'benjamin-moore-hc-172'] } },
+  });
+  await expect(app.getText('Recent matches')).toBeVisible();
+  await app.captureScreen('search-picker');
 });

@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
+import { listAccessibilityFaults } from '@/e2e/support/list-accessibility-faults';
 
 export interface LaunchOptions {
   readonly path?: string;
@@ -102,20 +102,14 @@ export function createAppDriver(page: Page) {
     readDevState: (name: string) =>
       page.evaluate((key) => JSON.parse(localStorage.getItem(key) ?? '{}').state, `dev/${name}`),
 
-    /** Saves `screenshots/<width>/<name>.png`, and fails on a serious accessibility violation. */
+    /** Saves `screenshots/<width>/<name>.png`, and fails on a serious axe violation or a small target. */
     async captureScreen(name: string) {
       await page.screenshot({
         path: `screenshots/${page.viewportSize()!.width}/${name}.png`,
         style: '[data-testid="dev-handle"] { display: none !important; }',
       });
-      const { violations } = await new AxeBuilder({ page })
-        .setLegacyMode()
-        .options({ iframes: false })
-        .analyze();
-      const seriousViolations = violations
-        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-        .map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html}`);
-      expect.soft(seriousViolations, `axe on ${name} in ${test.info().project.name}`).toEqual([]);
+      const faults = await listAccessibilityFaults(page);
+      expect.soft(faults, `${name} in ${test.info().project.name}`).toEqual([]);
     },
   };
 }

@@ -1,7 +1,8 @@
 import { COLORS } from '@/constants/design';
+import { MISSING_PAINT_NAME, MISSING_PAINT_SUBTITLE } from '@/constants/palettes';
 import { useCatalog } from '@/hooks/useCatalog';
 import { findColorById } from '@/utils/catalog/find-color-by-id';
-import { formatColorSubtitle } from '@/utils/catalog/format-color-subtitle';
+import { formatColorLabels } from '@/utils/catalog/format-color-labels';
 
 interface OrderedPaint {
   readonly name: string;
@@ -12,6 +13,8 @@ interface OrderedPaint {
 /** An order stays readable even if the catalog lacks its paint. */
 export function useOrderedPaint(colorId: string): OrderedPaint {
   const color = findColorById(useCatalog(), colorId);
-  if (!color) return { name: 'Paint sample', subtitle: 'Not in this catalog', hex: COLORS.track };
-  return { name: color.name, subtitle: formatColorSubtitle(color), hex: color.hex };
+  if (!color)
+    return { name: MISSING_PAINT_NAME, subtitle: MISSING_PAINT_SUBTITLE, hex: COLORS.track };
+  const { title, subtitle } = formatColorLabels(color);
+  return { name: title, subtitle, hex: color.hex };
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
 export function openPaletteScreen(paletteId: string): void {
-  router.push({ pathname: '/palette/[paletteId]', params: { paletteId } });
+  router.navigate({ pathname: '/palette/[paletteId]', params: { paletteId } });
 }

@@ -1,10 +1,10 @@
 import { MAX_PALETTE_COLOR_COUNT, PALETTE_LIMIT_MESSAGE } from '@/constants/palettes';
-import { navigateBack } from '@/hooks/navigate-back';
 import { updatePalette } from '@/hooks/palettes/palette-writes';
 import { useAddColors } from '@/hooks/palettes/useAddColors';
 import { pickColor } from '@/hooks/pick-color';
 import { showToast } from '@/hooks/show-toast';
 import { useAction } from '@/hooks/useAction';
+import { useNavigateBack } from '@/hooks/useNavigateBack';
 import { useServices } from '@/hooks/useServices';
 import { paletteStore } from '@/store/palette-store';
 import type { Palette } from '@/types/palette.types';
@@ -22,6 +22,7 @@ export interface PaletteEditor {
 
 /** The actions of the palette screen. Each reports its own failure. */
 export function usePaletteEditor(palette: Palette, onBeforeDelete: () => void): PaletteEditor {
+  const navigateBack = useNavigateBack();
   const { clock, dialogs } = useServices();
   const { runAction } = useAction();
   const addColors = useAddColors();

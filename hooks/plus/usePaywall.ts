@@ -1,11 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { navigateBack } from '@/hooks/navigate-back';
 import { settleDeferredAction } from '@/hooks/plus/open-paywall';
 import { purchaseProduct } from '@/hooks/plus/purchase-product';
 import { refreshEntitlement } from '@/hooks/plus/refresh-entitlement';
 import { usePlusAccess } from '@/hooks/plus/usePlusAccess';
 import { useAction } from '@/hooks/useAction';
+import { useNavigateBack } from '@/hooks/useNavigateBack';
 import { useServices } from '@/hooks/useServices';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { useBillingSessionStore } from '@/store/billing-session-store';
@@ -22,6 +22,7 @@ interface Paywall {
 
 /** Runs a purchase, and closes the paywall once a purchase, restore or approval unlocks Plus. */
 export function usePaywall(): Paywall {
+  const navigateBack = useNavigateBack();
   const services = useServices();
   const access = usePlusAccess();
   const isFocused = useIsFocused();
@@ -45,7 +46,7 @@ export function usePaywall(): Paywall {
 
   useEffect(() => {
     if (isComplete && isFocused) navigateBack();
-  }, [isComplete, isFocused]);
+  }, [isComplete, isFocused, navigateBack]);
 
   const buyProduct = (product: Product): void =>
     void runAction(async () => {

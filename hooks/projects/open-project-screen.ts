@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
 export function openProjectScreen(projectId: string): void {
-  router.push({ pathname: '/project/[projectId]', params: { projectId } });
+  router.navigate({ pathname: '/project/[projectId]', params: { projectId } });
 }

@@ -1,7 +1,7 @@
-import { navigateBack } from '@/hooks/navigate-back';
 import { deleteProject } from '@/hooks/projects/delete-project';
 import { showToast } from '@/hooks/show-toast';
 import { useAction } from '@/hooks/useAction';
+import { useNavigateBack } from '@/hooks/useNavigateBack';
 import { useServices } from '@/hooks/useServices';
 import type { Project } from '@/types/project.types';
 import { createDeletionQuestion } from '@/utils/projects/create-deletion-question';
@@ -11,6 +11,7 @@ export function useDeleteProject(
   project: Project,
   onBeforeDelete: () => void,
 ): (paletteCount: number, roomCount: number) => Promise<void> {
+  const navigateBack = useNavigateBack();
   const { dialogs, files } = useServices();
   const { runAction } = useAction();
 

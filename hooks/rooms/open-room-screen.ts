@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 interface RoomScreenOptions {
   /** Opens the form for the first wall on arrival. */
   readonly isNew?: boolean;
-  readonly method?: 'push' | 'replace';
+  readonly method?: 'navigate' | 'replace';
 }
 
 export function openRoomScreen(
   roomId: string,
-  { isNew = false, method = 'push' }: RoomScreenOptions = {},
+  { isNew = false, method = 'navigate' }: RoomScreenOptions = {},
 ): void {
   router[method]({
     pathname: '/room/[roomId]',

@@ -7,15 +7,15 @@ import type { Room, RoomGeometry } from '@/types/room.types';
 /** Resolves to the new room's id. */
 export async function saveNewRoom(
   clock: Clock,
-  name: string,
-  geometry: RoomGeometry = { walls: [], openings: [] },
+  fields: Pick<Room, 'name' | 'projectId'> & Partial<RoomGeometry>,
 ): Promise<string> {
   const room = {
     id: createUuid(),
     createdAt: clock.getNow().toISOString(),
-    name,
-    ...geometry,
+    walls: [],
+    openings: [],
     ...DEFAULT_FINISH,
+    ...fields,
   };
   await roomStore.saveRecord(room);
   return room.id;

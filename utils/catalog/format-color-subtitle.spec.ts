@@ -6,7 +6,7 @@ describe('formatColorSubtitle', () => {
   it.each([
     ['dunn-edwards-dec781', 'Dunn-Edwards · DEC781'],
     ['benjamin-moore-hc-172', 'Benjamin Moore · HC-172'],
-    ['benjamin-moore-hc-1', 'Benjamin Moore · Historical'],
+    ['benjamin-moore-hc-1', 'Historical collection'],
     ['behr-yl-w15', 'Behr'],
     ['colorhouse-bisque-01', 'Colorhouse'],
     ['vista-paint-k-937', 'Vista Paint'],

@@ -10,7 +10,10 @@ export function formatColorSubtitle({
   code,
   collection,
 }: Pick<CatalogColor, 'brand' | 'name' | 'code' | 'collection'>): string {
-  const isCodeInTitle = name === code || name === `${brand} ${code}`;
+  const isUnnamed = name === `${brand} ${code}`;
+  if (isUnnamed && collection) return `${collection} collection`;
+
+  const isCodeInTitle = isUnnamed || name === code;
   const detail = isCodeInTitle ? collection : code;
   return detail ? `${brand} · ${detail}` : brand;
 }

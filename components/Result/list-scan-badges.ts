@@ -1,0 +1,14 @@
+import type { BadgeProps } from '@/components/Chip/Badge';
+import type { Scan, ScanMethod } from '@/types/scan.types';
+
+const ROUGH_BADGE: BadgeProps = { label: 'Rough match', icon: 'alert-circle', tone: 'warning' };
+
+const METHOD_BADGES: Record<ScanMethod, BadgeProps> = {
+  standard: { label: 'Standard', icon: 'sunny' },
+  flash: { label: 'Flash-verified', icon: 'flash' },
+  ambient: { label: 'Ambient estimate', icon: 'bulb', tone: 'warning' },
+};
+
+export function listScanBadges({ method, isCalibrated }: Scan): BadgeProps[] {
+  return isCalibrated ? [METHOD_BADGES[method]] : [ROUGH_BADGE, METHOD_BADGES[method]];
+}

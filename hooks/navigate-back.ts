@@ -1,6 +1,0 @@
-import { router } from 'expo-router';
-
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}

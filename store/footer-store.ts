@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** The height of the front screen's footer, or 0 if it has none. */
+export const useFooterStore = create(() => ({ heightPt: 0 }));
