@@ -102,7 +102,7 @@ test('Find wall paints and describes each wall without a tap on the photo', asyn
 test('the painted photo survives a switch to the live view', async ({ app, page }) => {
   await paintBackWall(page);
 
-  await app.tapButton('Switch to live view');
+  await app.tapButton('Switch to AR');
   await app.tapButton('Switch to photo');
 
   await pollRedLevel(page, ROOM_POINTS.backWall).toBeLessThan(80);

@@ -77,7 +77,7 @@ test('the session pauses in the background', async ({ app }) => {
 for (const [text, dev] of [
   ['Camera access is off', { camera: { permission: 'denied' } }],
   ['Looking for a wall…', { 'wall-ar': { outcome: 'no-walls' } }],
-  ['The live view stopped', { 'wall-ar': { outcome: 'fails' } }],
+  ['The AR preview stopped', { 'wall-ar': { outcome: 'fails' } }],
 ] as const) {
   test(`“${text}” leads to the photo preview`, async ({ app }) => {
     await launchWallPreview(app, { dev });
@@ -91,7 +91,7 @@ for (const [text, dev] of [
 
 test('a failed session can be restarted', async ({ app }) => {
   await launchWallPreview(app, { dev: { 'wall-ar': { outcome: 'fails' } } });
-  await expect(app.getText('The live view stopped')).toBeVisible();
+  await expect(app.getText('The AR preview stopped')).toBeVisible();
   await app.setDevControls({ 'AR session': 'Finds walls' });
 
   await app.tapButton('Try again');
@@ -103,7 +103,7 @@ test('a device without AR offers only the photo preview', async ({ app }) => {
   await launchWallPreview(app, { dev: { 'wall-ar': { outcome: 'unsupported' } } });
 
   await expect(app.getButton('Choose photo')).toBeVisible();
-  await expect(app.getButton('Switch to live view')).toBeHidden();
+  await expect(app.getButton('Switch to AR')).toBeHidden();
 });
 
 test('a room starts with its own paint and sheen', async ({ app, page }) => {

@@ -22,7 +22,7 @@ export function ImportSummarySheet({ result, onClose }: ImportSummarySheetProps)
   return (
     <IconSheet
       title={changes.length > 0 ? 'Backup imported' : 'Nothing new to add'}
-      subtitle={`From ${format(exportedAt, 'MMMM d, yyyy')}`}
+      subtitle={`From ${format(exportedAt, 'MMM d, yyyy')}`}
       icon="checkmark"
       tone="success"
       onClose={onClose}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { TextButton, type TextButtonProps } from '@/components/Button/TextButton';
 import { Icon, type IconName } from '@/components/Icon/Icon';
 import { AppText } from '@/components/Text/AppText';
-import { COLORS, RADII, SPACING, TONES, type Tone } from '@/constants/design';
+import { COLORS, MAX_FONT_SCALES, RADII, SPACING, TONES, type Tone } from '@/constants/design';
 
 export interface NoticeProps {
   readonly message: string;
@@ -26,7 +26,11 @@ export function Notice({
     <View style={[styles.notice, tone && [styles.box, { backgroundColor: background }]]}>
       <Icon name={icon} color={foreground} />
       <View accessible role={tone === 'danger' ? 'alert' : undefined} style={styles.text}>
-        {!!title && <AppText variant="bodyStrong">{title}</AppText>}
+        {!!title && (
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALES.heading}>
+            {title}
+          </AppText>
+        )}
         <AppText variant="caption" color={tone ? COLORS.text : COLORS.textSecondary}>
           {message}
         </AppText>

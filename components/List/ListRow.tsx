@@ -42,7 +42,7 @@ export function ListRow({
           <AppText
             variant={titleVariant}
             color={isDestructive ? COLORS.danger : COLORS.text}
-            numberOfLines={2}
+            numberOfLines={3}
           >
             {title}
           </AppText>

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/Icon/Icon';
 import { overlayStyles } from '@/components/Scan/overlay-styles';
 import { OverlayText } from '@/components/Scan/OverlayText';
 import { COLORS, RADII, SPACING } from '@/constants/design';
 import { useAnnouncement } from '@/hooks/scan/useAnnouncement';
+
+/** With larger text the instruction wraps, and the markers would push the panel over the reticle. */
+const MAX_MARKER_FONT_SCALE = 1.15;
 
 interface StepMarkerProps {
   readonly stepNumber: number;
@@ -38,14 +41,17 @@ interface StepPanelProps {
 
 /** The two steps of a scan, and what to do next. */
 export function StepPanel({ stepNumber, instruction }: StepPanelProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   useAnnouncement(instruction);
   return (
     <View style={[styles.panel, overlayStyles.surface]}>
-      <View aria-hidden style={styles.row}>
-        <StepMarker stepNumber={1} currentStepNumber={stepNumber} label="White paper" />
-        <View style={styles.connector} />
-        <StepMarker stepNumber={2} currentStepNumber={stepNumber} label="Wall" />
-      </View>
+      {fontScale <= MAX_MARKER_FONT_SCALE && (
+        <View aria-hidden style={styles.row}>
+          <StepMarker stepNumber={1} currentStepNumber={stepNumber} label="White paper" />
+          <View style={styles.connector} />
+          <StepMarker stepNumber={2} currentStepNumber={stepNumber} label="Wall" />
+        </View>
+      )}
       <OverlayText isCentered>{instruction}</OverlayText>
     </View>
   );

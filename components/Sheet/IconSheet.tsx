@@ -19,7 +19,7 @@ export function IconSheet({ icon, tone, subtitle, ...sheetProps }: IconSheetProp
     <View style={styles.header}>
       <IconCircle icon={icon} size={52} tone={tone} />
       <View style={styles.titles}>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+        <AppText role="heading" variant="title">
           {sheetProps.title}
         </AppText>
         {!!subtitle && (

@@ -29,7 +29,7 @@ export function SpecContents({ content }: { readonly content: SpecContent }): Re
               />
             )}
           />
-          <Notice message="Each color has its brand, code, LRV (light it reflects) and nearest Pantone, RAL and NCS." />
+          <Notice message="Each color has its brand, code, estimated LRV (light it reflects) and nearest Pantone, RAL and NCS." />
         </>
       )}
       {rooms.length > 0 && (

@@ -18,7 +18,7 @@ const TEXT_BY_REASON = {
     icon: 'videocam-off',
   },
   failed: {
-    title: 'The live view stopped',
+    title: 'The AR preview stopped',
     message: 'Turn on more lights and try again, or paint a photo instead.',
     actionLabel: 'Try again',
     icon: 'alert',

@@ -4,12 +4,12 @@ import { TextButton } from '@/components/Button/TextButton';
 import { Badge } from '@/components/Chip/Badge';
 import { SaveToPaletteSheet } from '@/components/Palettes/SaveToPaletteSheet';
 import { AppText } from '@/components/Text/AppText';
-import { COLORS, MIN_TARGET_PT, SPACING } from '@/constants/design';
+import { COLORS, MAX_FONT_SCALES, MIN_TARGET_PT, SPACING } from '@/constants/design';
 import { updateRoom } from '@/hooks/rooms/room-writes';
 import { useAction } from '@/hooks/useAction';
 import type { CatalogColor } from '@/types/catalog.types';
 import type { Room, Sheen } from '@/types/room.types';
-import { formatColorSubtitle } from '@/utils/catalog/format-color-subtitle';
+import { formatColorLabels } from '@/utils/catalog/format-color-labels';
 
 interface PaintHeadingProps {
   readonly paint: CatalogColor;
@@ -21,6 +21,7 @@ interface PaintHeadingProps {
 export function PaintHeading({ paint, sheen, room }: PaintHeadingProps): ReactNode {
   const { runAction } = useAction();
   const [isSaveOpen, setIsSaveOpen] = useState(false);
+  const { title, subtitle } = formatColorLabels(paint);
   const isRoomFinish = room?.colorId === paint.id && room.sheen === sheen;
 
   const saveFinish = ({ id }: Room): Promise<boolean> =>
@@ -31,11 +32,15 @@ export function PaintHeading({ paint, sheen, room }: PaintHeadingProps): ReactNo
   return (
     <View style={styles.row}>
       <View accessible style={styles.names}>
-        <AppText variant="headline" numberOfLines={1}>
-          {paint.name}
+        <AppText variant="headline" maxFontSizeMultiplier={MAX_FONT_SCALES.compact}>
+          {title}
         </AppText>
-        <AppText variant="caption" color={COLORS.textSecondary} numberOfLines={1}>
-          {formatColorSubtitle(paint)}
+        <AppText
+          variant="caption"
+          color={COLORS.textSecondary}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.compact}
+        >
+          {subtitle}
         </AppText>
       </View>
       {isRoomFinish && <Badge label="In room" icon="checkmark" tone="success" />}

@@ -35,7 +35,7 @@ export function WallPreview({ initialPaints, room }: WallPreviewProps): ReactNod
   const modeButton = isLiveSupported && (
     <CircleButton
       icon={isLive ? 'image-outline' : 'videocam-outline'}
-      label={isLive ? 'Switch to photo' : 'Switch to live view'}
+      label={isLive ? 'Switch to photo' : 'Switch to AR'}
       onPress={() => setIsLive(!isLive)}
     />
   );
