@@ -33,9 +33,14 @@ async function dragFirstColorToEnd(app: AppDriver, page: Page) {
   const handles = page.getByTestId('drag-handle');
   await handles.first().hover();
   const target = (await handles.last().boundingBox())!;
-  await page.mouse.down();
-  // The grid lifts a swatch by scaling it, and ignores a move before that.
-  await expect.poll(async () => (await handles.first().boundingBox())!.x).toBeGreaterThan(target.x);
+  // The grid ignores a press until it has measured its items, and a move until it has scaled one up.
+  await expect(async () => {
+    await page.mouse.up();
+    await page.mouse.down();
+    await expect
+      .poll(async () => (await handles.first().boundingBox())!.x, { timeout: 3000 })
+      .toBeGreaterThan(target.x);
+  }).toPass();
   await page.mouse.move(target.x, target.y + target.height, { steps: 20 });
   await expectColorOrder(app, ['Alabaster', 'Naval', 'Evergreen Fog']);
   await page.mouse.up();

@@ -216,7 +216,7 @@ test('a calibration ends after a minute, even with the clock set back', async ({
 });
 
 test('a wall as white as the paper gives a result after one question', async ({ app, page }) => {
-  await launchScan(app, { paintHex: '#EDEDED' });
+  await launchScan(app, { paintHex: '#EDEDF3' });
   await calibrateWithPaper(app);
   await app.tapButton('Capture');
   await expect(page.getByRole('dialog', { name: 'Is the paper still there?' })).toBeVisible();

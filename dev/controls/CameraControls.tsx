@@ -42,7 +42,7 @@ export function CameraControls(): ReactNode {
           Greige: '#D1CBC1',
           Terracotta: '#AC6B53',
           Navy: '#2F3D4C',
-          'Paper white': '#EDEDED',
+          'Paper white': '#EDEDF3',
         }}
       />
       <SettingControl
