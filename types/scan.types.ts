@@ -17,6 +17,8 @@ export interface Reading {
   readonly cctEstimate: number;
   /** False makes it a rough match. */
   readonly isCalibrated: boolean;
+  /** True when the light seemed to change after calibration and the user continued. */
+  readonly isLightUncertain?: boolean;
 }
 
 /** Matches are derived from `lab` on display, so they follow catalog updates. */

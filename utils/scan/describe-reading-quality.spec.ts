@@ -5,6 +5,7 @@ it.each([
   ['a calibrated standard scan', 'Good', {}],
   ['a calibrated flash scan', 'Good', { method: 'flash', lightState: 'warm' }],
   ['an ambient estimate', 'Fair', { method: 'ambient', lightState: 'warm' }],
+  ['a scan after a suspected light change', 'Uncertain', { isLightUncertain: true }],
   ['a vivid red', 'Fair', { hex: '#C8202B' }],
   ['a flash scan without a card', 'Low', { method: 'flash', isCalibrated: false }],
 ] as const)('rates %s as %s', (_, expectedLabel, overrides) => {

@@ -19,6 +19,13 @@ export function describeReadingQuality(scan: Scan): ReadingQuality {
       explanation: `Without white paper it can be several shades off.${retakeNote}`,
     };
   }
+  if (scan.isLightUncertain) {
+    return {
+      level: 1,
+      label: 'Uncertain',
+      explanation: 'If the light changed after the white paper, this match is wrong.',
+    };
+  }
   if (method === 'ambient') {
     return {
       level: 2,

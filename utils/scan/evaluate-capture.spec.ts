@@ -82,14 +82,17 @@ it.each([
   },
 );
 
-it('accepts a truly black surface after the question about the light', () => {
+it('accepts a black surface as uncertain after the question about the light', () => {
   const actual = evaluateCapture(
     createFrames({ paintHex: '#222222' }),
     'standard',
     createCalibrations(),
   );
 
-  expect(actual).toMatchObject({ status: 'light-uncertain', nextOutcome: { status: 'accepted' } });
+  expect(actual).toMatchObject({
+    status: 'light-uncertain',
+    nextOutcome: { status: 'accepted', reading: { isLightUncertain: true } },
+  });
 });
 
 it('accepts an off-white wall without a question', () => {

@@ -27,20 +27,19 @@ export function evaluateCapture(
   }
 
   const light = checkLight(frames, card);
+  // In darkness the torch-off frames are noise, and flash does not use them.
+  const isLightUncertain =
+    card !== null && light.illuminanceLux >= MIN_AMBIENT_LUX && isLightChangeLikely(frames, card);
   const reading: Reading = {
     lab: measurement.lab,
     method,
     lightState: light.lightState,
     cctEstimate: light.cctKelvin,
     isCalibrated: measurement.isCalibrated,
+    isLightUncertain,
   };
   const outcome = method === 'flash' ? reviewReading(reading) : applyLightCheck(reading, light);
-
-  // In darkness the torch-off frames are noise, and flash does not use them.
-  if (card && light.illuminanceLux >= MIN_AMBIENT_LUX && isLightChangeLikely(frames, card)) {
-    return { status: 'light-uncertain', nextOutcome: outcome };
-  }
-  return outcome;
+  return isLightUncertain ? { status: 'light-uncertain', nextOutcome: outcome } : outcome;
 }
 
 function applyLightCheck(

@@ -14,6 +14,7 @@ export const scanSchema = z.object({
   lightState: z.enum(['good', 'warm', 'dim', 'shadow']),
   cctEstimate: z.number(),
   isCalibrated: z.boolean(),
+  isLightUncertain: z.boolean().optional(),
   usedFreeQuota: z.boolean(),
   isImported: z.boolean().optional(),
 }) satisfies z.ZodType<Scan>;
