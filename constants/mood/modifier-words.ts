@@ -16,7 +16,7 @@ export const TONE_BY_WORDS: Readonly<Record<string, Partial<ToneVector>>> = {
   'warm warmth toasty creamy': { warmth: 1 },
   'hot fiery': { warmth: 1, chroma: 0.7 },
   'cool cold chilly': { warmth: -1 },
-  // Such a room gets weak or bluish light, which the paint must make up for.
+  // Such a room gets weak or bluish light, which the paint must compensate for.
   'northfacing lowlight notmuchlight nonaturallight nowindow windowless': {
     warmth: 0.7,
     lightness: 0.5,
@@ -37,10 +37,11 @@ export const FACTOR_BY_WORDS: Readonly<Record<string, number>> = {
 
 export const WORDS_BY_OPERATOR: Readonly<Record<MoodOperator, string>> = {
   negation:
-    'no not non without avoid except nothing never neither hate dislike dont isnt anythingbut cantstand sickof tiredof',
+    'no not non without avoid except nothing never neither hate dislike dont doesnt isnt arent wont cant cannot shouldnt wouldnt anythingbut cantstand cannotstand sickof tiredof',
   excess: 'too overly less',
   alternative: 'or nor',
-  conjunction: 'and',
+  // Before "and", "too" means "also".
+  conjunction: 'and tooand',
   // Unlike an unknown word, these do not end a negation: "don't want it to feel cold".
   filler:
     'a an the any anything so that much many more of to it be feel look want like love fan into shade',

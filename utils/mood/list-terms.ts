@@ -15,6 +15,8 @@ interface Scope extends Pick<MoodTerm, 'factor' | 'isNegated' | 'isAccent'> {
   readonly isExcess: boolean;
 }
 
+type TokenKind = MoodToken['kind'];
+
 const INITIAL_SCOPE: Scope = { factor: 1, isNegated: false, isExcess: false, isAccent: false };
 
 /** Applies each operator and degree word in `allTokens` to the keywords in its scope. */
@@ -22,6 +24,7 @@ export function listTerms(allTokens: readonly MoodToken[]): MoodTerm[] {
   const tokens = allTokens.filter(
     (token, index) => !isRedundantFamily(token, allTokens[index - 1]),
   );
+  const kinds = tokens.map(({ kind }) => kind);
   const terms: MoodTerm[] = [];
   let scope = INITIAL_SCOPE;
 
@@ -29,10 +32,8 @@ export function listTerms(allTokens: readonly MoodToken[]): MoodTerm[] {
     scope = updateScope(scope, token);
     if (token.kind !== 'theme' && token.kind !== 'color' && token.kind !== 'modifier') return;
 
-    const nextKinds = tokens.slice(index + 1).map(({ kind }) => kind);
-    const kindAfterRun = nextKinds.find((kind) => kind !== token.kind);
-    const isBoundToColor = token.kind === 'modifier' && kindAfterRun === 'color';
-    const isAccent = scope.isAccent || nextKinds[0] === 'accent-suffix';
+    const isBoundToColor = isColorModifier(kinds, index);
+    const isAccent = scope.isAccent || kinds[index + 1] === 'accent-suffix';
     terms.push({
       token,
       factor: scope.factor,
@@ -41,14 +42,42 @@ export function listTerms(allTokens: readonly MoodToken[]): MoodTerm[] {
       isBoundToColor,
     });
 
-    // The scope spans "no red, pink or orange", "no red and yellow" and "no bright red".
-    const isInList =
-      kindAfterRun === 'alternative' ||
-      (token.kind === 'color' && nextKinds[0] === 'conjunction' && nextKinds[1] === 'color');
-    const isScopeOpen = isInList || (isBoundToColor && !scope.isExcess);
+    // The scope spans a list, and the modifier and color of "no bright red".
+    const isScopeOpen = hasNextListItem(kinds, index, scope) || (isBoundToColor && !scope.isExcess);
     scope = isScopeOpen ? { ...scope, factor: 1 } : INITIAL_SCOPE;
   });
   return terms;
+}
+
+function findKindAfterRun(kinds: readonly TokenKind[], index: number): TokenKind | undefined {
+  return kinds.slice(index).find((kind) => kind !== kinds[index]);
+}
+
+function isColorModifier(kinds: readonly TokenKind[], index: number): boolean {
+  return kinds[index] === 'modifier' && findKindAfterRun(kinds, index) === 'color';
+}
+
+function startsWithConnector([firstKind, secondKind]: readonly TokenKind[]): boolean {
+  return firstKind === 'alternative' || (firstKind === 'conjunction' && secondKind === 'color');
+}
+
+/** True if the keyword at `index` is in a list that continues after it. */
+function hasNextListItem(kinds: readonly TokenKind[], index: number, scope: Scope): boolean {
+  const isColor = kinds[index] === 'color';
+  const listItemKinds = (start: number, end?: number): TokenKind[] =>
+    kinds.slice(start, end).filter((_, offset) => !isColorModifier(kinds, start + offset));
+  const nextKinds = listItemKinds(index + 1);
+  if (isColor && startsWithConnector(nextKinds)) return true;
+  if (!isColor || !scope.isNegated) return findKindAfterRun(kinds, index) === 'alternative';
+
+  // Tokens carry no commas, so adjacent colors form a list only if it has at least three items:
+  // "no red, yellow and orange", but not "no yellow, sage" or "no red or yellow, sage and cream".
+  const previousKind = listItemKinds(0, index).at(-1);
+  const isLastItem = previousKind === 'alternative' || previousKind === 'conjunction';
+  if (isLastItem || nextKinds[0] !== 'color') return false;
+  return (
+    previousKind === 'color' || nextKinds[1] === 'color' || startsWithConnector(nextKinds.slice(1))
+  );
 }
 
 function updateScope(scope: Scope, token: MoodToken): Scope {

@@ -8,9 +8,18 @@ describe('parseMoodQuery', () => {
     'anything but yellow',
     'no bright yellow',
     'no red, yellow or orange',
+    'no red, yellow and orange',
+    'no red, yellow, orange',
+    'no red, orange, yellow',
+    'no red, bright yellow or orange',
+    'no red and bright yellow',
     'no red or yellow',
     'I hate red and yellow',
     'can’t stand yellow',
+    'I cannot stand yellow',
+    'it doesn’t look yellow',
+    'shouldn’t be yellow',
+    'won’t look yellow',
   ])('excludes yellow for %j', (phrase) => {
     const actual = parseMoodQuery(phrase)!;
 
@@ -20,6 +29,12 @@ describe('parseMoodQuery', () => {
 
   it.each([
     'no yellow, sage',
+    'no red or yellow, sage',
+    'no red or yellow, sage and cream',
+    'no gray or beige, sage or navy',
+    'a pop of red, sage and cream',
+    'no yellow, soft sage',
+    'not too dark, sage and navy',
     'not too dark sage',
     'sage, no pink',
     'brass accents on sage',
@@ -44,6 +59,10 @@ describe('parseMoodQuery', () => {
       mainColor: { tone: { lightness: -1 } },
       accentColors: [{ tone: { lightness: 1 } }],
     });
+  });
+
+  it('does not read the "too" of "blue too, and green" as a negation', () => {
+    expect(parseMoodQuery('I like blue too, and green')!.excludedNames.size).toBe(0);
   });
 
   it('excludes one shade without its family', () => {
