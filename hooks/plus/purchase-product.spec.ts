@@ -1,7 +1,9 @@
 import { purchaseProduct } from '@/hooks/plus/purchase-product';
 import { readPlusAccess } from '@/hooks/plus/read-plus-access';
 import { refreshEntitlement } from '@/hooks/plus/refresh-entitlement';
+import { entitlementStore } from '@/store/entitlement-store';
 import { createBillingServices } from '@/test/create-billing-services';
+import { createTrial } from '@/test/store-billing-factories';
 
 jest.mock('@/hooks/show-toast', () => ({ showToast: jest.fn() }));
 
@@ -44,4 +46,24 @@ it('grants Plus although the storage is full', async () => {
   await purchaseProduct(services, LIFETIME_PRODUCT);
 
   expect(readPlusAccess()).toBe('unlocked');
+});
+
+it('keeps the trial end of a pending Play purchase when another purchase is cancelled', async () => {
+  const { services, billing } = await createBillingServices();
+  await refreshEntitlement(services);
+  billing.purchase.mockResolvedValueOnce({ status: 'pending' });
+  await purchaseProduct(services, { plan: 'yearly', displayPrice: '$29.99', trialDays: 7 });
+  billing.purchase.mockResolvedValueOnce({ status: 'cancelled' });
+  const subscription = createTrial({ periodEndsAt: undefined, trialEndsAt: undefined });
+  billing.getEntitlement.mockResolvedValue({
+    status: 'active',
+    entitlement: { plan: 'yearly', subscription },
+  });
+
+  await purchaseProduct(services, LIFETIME_PRODUCT);
+  await refreshEntitlement(services);
+
+  expect(entitlementStore.getValue()?.entitlement?.subscription?.trialEndsAt).toBe(
+    '2027-01-14T12:00:00.000Z',
+  );
 });

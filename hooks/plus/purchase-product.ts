@@ -9,8 +9,9 @@ export async function purchaseProduct(
   services: Services,
   { plan, trialDays }: Product,
 ): Promise<PurchaseResult['status']> {
-  // Cleared meanwhile, so that the sync does not announce this purchase as an approval.
   const earlierPendingPlan = useBillingSessionStore.getState().pendingPlan;
+  const earlierTrialDays = entitlementStore.getValue()?.offeredTrialDays;
+  // Cleared meanwhile, so that the sync does not announce this purchase as an approval.
   useBillingSessionStore.setState({ pendingPlan: null });
   // Stored first, because the purchase may complete after the app has been killed.
   await setOfferedTrialDays(trialDays);
@@ -22,9 +23,9 @@ export async function purchaseProduct(
     return result.status;
   }
 
-  const pendingPlan = result.status === 'pending' ? plan : earlierPendingPlan;
-  useBillingSessionStore.setState({ pendingPlan });
-  if (!pendingPlan) await setOfferedTrialDays(undefined);
+  const isPending = result.status === 'pending';
+  useBillingSessionStore.setState({ pendingPlan: isPending ? plan : earlierPendingPlan });
+  if (!isPending) await setOfferedTrialDays(earlierTrialDays);
   return result.status;
 }
 
