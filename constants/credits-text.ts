@@ -8,7 +8,8 @@ export const CREDITS_TEXT = {
       icon: 'color-palette-outline',
       title: 'Paint colors',
       paragraphs: [
-        'The paints are from colornerd by James Pederson (MIT License), a 2019 collection of the brands’ screen colors. We’ve corrected and added some from the brands’ published values. Others may have been renamed or retired since.',
+        'The paints are from colornerd by James Pederson (MIT License), a 2019 collection of the brands’ screen colors. We’ve adjusted most Behr, Valspar and Benjamin Moore colors toward the brands’ newer values. Some paints may have been renamed or retired since.',
+        'Added paints, full names and the Colors of the Year are the brands’ published facts, as recorded by the undertone, ColorGenius and paintcolorhq projects and in the press.',
         'LRV, the share of light that a paint reflects, is estimated from its screen color.',
       ],
     },

@@ -7,7 +7,7 @@ export const PRIVACY_TEXT = {
       icon: 'phone-portrait-outline',
       title: 'What stays on this phone',
       paragraphs: [
-        'Colors are measured right here. Camera frames and the photos you pick never leave your phone.',
+        'Colors are measured right here. We never upload camera frames, room scans or the photos you pick.',
         'Scans, palettes, projects, rooms and reminders are stored only on this phone. We never upload them.',
       ],
     },
@@ -23,8 +23,8 @@ export const PRIVACY_TEXT = {
       icon: 'cube-outline',
       title: 'When you order a sample',
       paragraphs: [
-        'The paint you chose, your name, shipping address and email go to our server, where we keep them with the order so that we can ship it. This phone remembers them for next time.',
-        'You pay on Stripe’s page, under Stripe’s privacy policy. We give Stripe your email, the item and the amount. We never see your card number.',
+        'The paint you chose, your name, shipping address and e-mail address go to our server, where we keep them with the order so that we can ship it. This phone remembers them for next time, and checks the order’s status with our server until it ships.',
+        'You pay on Stripe’s page, under Stripe’s privacy policy. We give Stripe your e-mail address, the item and the amount. We never see your card number.',
       ],
     },
     {
@@ -45,7 +45,7 @@ export const PRIVACY_TEXT = {
       icon: 'share-outline',
       title: 'When you share or set a reminder',
       paragraphs: [
-        'Match cards, PDFs and backup files go only where you send them.',
+        'Match cards, PDFs and backup files go only where you send them. PDFs and backup files include your clients’ names and logos, and aren’t encrypted.',
         'A reminder adds an event to your calendar, which may sync with your calendar account. Notifications are scheduled on this phone.',
       ],
     },
