@@ -4,7 +4,7 @@ import Fastify, { type FastifyReply } from 'fastify';
 import type Stripe from 'stripe';
 
 /** The fields of a Checkout Session that the server reads. Tests assign to them. */
-export interface FakeSession extends Pick<
+interface FakeSession extends Pick<
   Stripe.Checkout.Session,
   'id' | 'status' | 'payment_status' | 'url' | 'amount_total' | 'currency' | 'client_reference_id'
 > {
@@ -12,7 +12,7 @@ export interface FakeSession extends Pick<
   readonly createParams: Readonly<Record<string, string>>;
 }
 
-export interface FakeStripeApi {
+interface FakeStripeApi {
   readonly clientConfig: Pick<Stripe.StripeConfig, 'host' | 'port' | 'protocol'>;
   readonly sessions: FakeSession[];
   readonly requests: { readonly url: string; readonly idempotencyKey: unknown }[];

@@ -2,7 +2,7 @@ import cors from '@fastify/cors';
 import { z } from 'zod';
 import { registerFakeCheckoutPage } from '@/dev/fakeCheckoutPage';
 import { createFakePaymentProcessor } from '@/dev/fakePaymentProcessor';
-import { createDatabase, LOCAL_SERVER_URL } from '@/dev/localDatabase';
+import { createDatabase, LOCAL_SERVER_URL } from '@/dev/local-database';
 import { buildServer } from '@/server/build-server';
 import { migrateDatabase } from '@/server/database/migrate-database';
 import { DependencyError } from '@/server/dependency-error';

@@ -81,10 +81,10 @@ test('Pay on an invalid form marks each field, focuses the first and orders noth
   await form.tapPay();
 
   await expect(page.getByRole('alert')).toHaveText([
-    'Enter your street address',
-    'Enter a US state, like CA',
-    'Enter a 5- or 9-digit ZIP code',
-    'Enter an e-mail address like name@example.com',
+    'Enter your street address.',
+    'Enter a US state, like CA.',
+    'Enter a 5- or 9-digit ZIP code.',
+    'Enter an e-mail address like name@example.com.',
   ]);
   await expect(form.getField('line1')).toBeFocused();
   expect(await app.readRows('order')).toEqual([]);

@@ -11,8 +11,8 @@ import { setUpTestContext } from '@/test/server/set-up-test-context';
 
 const context = setUpTestContext();
 
-async function repeatRequest(requestCount, sendOne) {
-  for (let index = 0; index < requestCount; index++) await sendOne(index);
+async function repeatRequest(requestCount, sendIndexedRequest) {
+  for (let index = 0; index < requestCount; index++) await sendIndexedRequest(index);
 }
 
 describe('rate limits', () => {

@@ -1,4 +1,4 @@
-import { createTemporaryDatabaseUrl, dropDatabase } from '@/dev/localDatabase';
+import { createTemporaryDatabaseUrl, dropDatabase } from '@/dev/local-database';
 import { CONTACT, getOrder, postOrder, sendRequest } from '@/test/server/order-requests';
 import { spawnEntry } from '@/test/server/spawn-entry';
 import { startDatabaseProxy } from '@/test/server/start-database-proxy';

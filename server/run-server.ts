@@ -1,7 +1,7 @@
 import closeWithGrace from 'close-with-grace';
 import type { FastifyInstance } from 'fastify';
 
-/** Longer than a request's deadline, so every accepted request is answered. */
+/** Longer than a request's deadline, so every accepted request gets a response. */
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 /**

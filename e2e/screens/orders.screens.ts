@@ -58,7 +58,7 @@ test('order form', async ({ app, page }) => {
 
   await form.fillContact({ line1: '', region: 'Ontario', postal: '021', email: 'ada@' });
   await form.tapPay();
-  await app.getText('Enter a US state, like CA').scrollIntoViewIfNeeded();
+  await app.getText('Enter a US state, like CA.').scrollIntoViewIfNeeded();
   await app.captureScreen('order-form-errors');
 
   await form.fillContact();

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { createTemporaryDatabaseUrl, dropDatabase } from '@/dev/localDatabase';
+import { createTemporaryDatabaseUrl, dropDatabase } from '@/dev/local-database';
 import type { AppDriver, LaunchOptions } from '@/e2e/support/app-driver';
 import { test as appTest } from '@/e2e/support/fixtures';
 import { openDatabase } from '@/server/database/open-database';

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { createConnection } from 'mysql2/promise';
-import { createDatabase, createTemporaryDatabaseUrl, dropDatabase } from '@/dev/localDatabase';
+import { createDatabase, createTemporaryDatabaseUrl, dropDatabase } from '@/dev/local-database';
 import { migrateDatabase } from '@/server/database/migrate-database';
 import { openDatabase } from '@/server/database/open-database';
 import { runOrderCommand } from '@/server/operator/run-order-command';

@@ -4,6 +4,7 @@ import { listOrders } from '@/server/database/order-queries';
 import { postOrder, postWebhook, sendRequest } from '@/test/server/order-requests';
 import { setUpTestContext } from '@/test/server/set-up-test-context';
 import { startDatabaseProxy } from '@/test/server/start-database-proxy';
+import { waitUntil } from '@/test/server/wait-until';
 
 const context = setUpTestContext();
 let proxy;
@@ -26,6 +27,18 @@ describe('when the database is down', () => {
 
     expect(actual).toMatchObject({ status: 503, body: { code: 'service_unavailable' } });
     expect(context.stripe.requests).toEqual([]);
+  });
+
+  it('withholds the payment page if its id cannot be stored', async () => {
+    context.stripe.behavior.createDelayMs = 2000;
+    const response = postOrder(url);
+    await waitUntil(() => context.stripe.sessions[0]);
+    proxy.refuseConnections();
+
+    const actual = await response;
+
+    expect(actual.body).toEqual({ code: 'service_unavailable', message: expect.any(String) });
+    expect(await context.listStates()).toEqual(['pending']);
   });
 
   it('answers 503 to a webhook, so that Stripe redelivers it', async () => {

@@ -1,7 +1,7 @@
 import type { OrderContact } from '@/types/order-api.types';
 
 export type OrderState =
-  /** Stored, with no checkout yet. No client knows the order's id. */
+  /** Stored, with no checkout yet. A retry with the same idempotency key creates it. */
   | 'pending'
   | 'open'
   /** The last card was declined. The checkout still accepts another. */

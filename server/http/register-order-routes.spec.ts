@@ -38,8 +38,8 @@ describe('POST /sample-orders', () => {
     const actual = await postOrder(url, { contact: { ...CONTACT, city: '', postal: '123' } });
 
     expect(actual.body.fieldErrors).toEqual({
-      'contact.city': 'Enter your city',
-      'contact.postal': 'Enter a 5- or 9-digit ZIP code',
+      'contact.city': 'Enter your city.',
+      'contact.postal': 'Enter a 5- or 9-digit ZIP code.',
     });
   });
 
@@ -85,20 +85,31 @@ describe('GET /sample-orders/:id', () => {
 });
 
 describe('GET /sample-orders/by-key', () => {
-  async function createAndLookUp(key) {
-    const url = await context.startServer();
-    const creation = await postOrder(url, { headers: { 'idempotency-key': key } });
+  async function lookUpNewOrder(key) {
+    const creation = await postOrder(url, { key });
     return { creation, lookup: await getOrder(url, `by-key/${key}`) };
   }
 
   it('finds the order of a random UUID key', async () => {
-    const { creation, lookup } = await createAndLookUp('3f0c2a9e-7b1d-4c58-9a6e-2d4f8b1c7e05');
+    const { creation, lookup } = await lookUpNewOrder('3f0c2a9e-7b1d-4c58-9a6e-2d4f8b1c7e05');
 
     expect(lookup).toMatchObject({ status: 200, body: creation.body });
   });
 
+  it('reports an order that has no payment page yet as paying', async () => {
+    context.stripe.behavior.fault = 'connection_reset';
+
+    const { lookup } = await lookUpNewOrder('3f0c2a9e-7b1d-4c58-9a6e-2d4f8b1c7e05');
+
+    expect(lookup.body).toEqual({
+      id: expect.any(String),
+      orderNumber: expect.any(String),
+      status: 'paying',
+    });
+  });
+
   it('answers 404 for a guessable key', async () => {
-    const { lookup } = await createAndLookUp('order-1');
+    const { lookup } = await lookUpNewOrder('order-1');
 
     expect(lookup.status).toBe(404);
   });

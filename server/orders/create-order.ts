@@ -8,7 +8,7 @@ import { expireOrder, syncOrder } from '@/server/orders/sync-order';
 import type { CreateOrderRequest } from '@/types/order-api.types';
 import { findColorById } from '@/utils/catalog/find-color-by-id';
 import { loadBundledCatalog } from '@/utils/catalog/load-bundled-catalog';
-import { contactSchema } from '@/utils/orders/contact-schema';
+import { isSameContact } from '@/utils/orders/is-same-contact';
 
 export type OrderRejection = 'idempotency_conflict' | 'price_changed' | 'unknown_color';
 
@@ -16,14 +16,12 @@ type OrderCreation =
   | { readonly status: 'created' | 'existing'; readonly order: Order }
   | { readonly status: 'rejected'; readonly reason: OrderRejection };
 
-const CONTACT_FIELDS = contactSchema.keyof().options;
-
 function isSameRequest(order: Order, request: CreateOrderRequest): boolean {
   return (
     order.colorId === request.colorId &&
     order.amountCents === request.amountCents &&
     order.replacesOrderId === (request.replacesOrderId ?? null) &&
-    CONTACT_FIELDS.every((field) => order[field] === request.contact[field])
+    isSameContact(order, request.contact)
   );
 }
 

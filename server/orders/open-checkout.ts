@@ -25,7 +25,7 @@ async function createCheckout(dependencies: OrderDependencies, order: Order): Pr
 
 /**
  * Gives a pending order its checkout. Concurrent requests in this process share one call, which
- * spares the processor's rate limit; across processes the idempotency key deduplicates.
+ * conserves the processor's rate limit; across processes the idempotency key deduplicates.
  */
 export function openCheckout(dependencies: OrderDependencies, order: Order): Promise<Order> {
   const inFlightCall = inFlightCallsByOrderId.get(order.id);

@@ -3,7 +3,7 @@ import type { Order, OrderState } from '@/server/database/schema.types';
 import type { OrderDependencies } from '@/server/orders/order.types';
 import type { Checkout } from '@/server/payments/payment.types';
 
-/** Only these states follow the payment processor, so no late answer downgrades a paid order. */
+/** Only these states follow the payment processor, so no late response downgrades a paid order. */
 export const PAYABLE_STATES: readonly OrderState[] = ['open', 'declined'];
 
 function isPayable(order: Order): order is Order & { readonly checkoutId: string } {
@@ -16,7 +16,7 @@ function getNextState(order: Order, checkout: Checkout): OrderState {
   return checkout.state === 'paid' && !hasExpectedAmount ? 'amount_mismatch' : checkout.state;
 }
 
-/** Stores `checkout` on a pending or payable order, and returns the order as it now stands. */
+/** Stores `checkout` on a pending or payable order, and returns the stored order. */
 export async function storeCheckout(
   { database, logger }: OrderDependencies,
   order: Order,

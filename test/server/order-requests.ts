@@ -5,7 +5,7 @@ export const WEBHOOK_SECRET = 'whsec_test';
 
 export const CONTACT = { ...BASE_CONTACT, postal: '02134-1234' };
 
-export const ORDER_BODY = {
+const ORDER_BODY = {
   colorId: 'sherwin-williams-sw-7029',
   contact: CONTACT,
   amountCents: 890,

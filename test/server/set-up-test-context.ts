@@ -1,5 +1,5 @@
 import { startFakeStripeApi } from '@/dev/fakeStripeApi';
-import { createDatabase, createTemporaryDatabaseUrl, dropDatabase } from '@/dev/localDatabase';
+import { createDatabase, createTemporaryDatabaseUrl, dropDatabase } from '@/dev/local-database';
 import { buildServer } from '@/server/build-server';
 import { migrateDatabase } from '@/server/database/migrate-database';
 import { openDatabase } from '@/server/database/open-database';

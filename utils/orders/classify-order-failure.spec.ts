@@ -10,8 +10,8 @@ it.each([
   ],
   [{ code: 'invalid_request', fieldErrors: { colorId: 'Too long' } }, { type: 'unavailable' }],
   [
-    { code: 'invalid_request', fieldErrors: { 'contact.postal': 'Enter your ZIP code' } },
-    { type: 'invalid-contact', messages: { postal: 'Enter your ZIP code' } },
+    { code: 'invalid_request', fieldErrors: { 'contact.postal': 'Enter your ZIP code.' } },
+    { type: 'invalid-contact', messages: { postal: 'Enter your ZIP code.' } },
   ],
 ])('classifies %j as %j', (error, expected) => {
   expect(classifyOrderFailure({ status: 'rejected', error })).toEqual(expected);

@@ -31,20 +31,20 @@ describe('contactSchema', () => {
   });
 
   it.each([
-    ['name', '  ', 'Enter your name'],
-    ['name', undefined, 'Enter your name'],
-    ['name', 'a'.repeat(101), 'Use 100 characters or fewer'],
-    ['name', 'Ada\u001B[2JPark', 'Retype this without line breaks or hidden characters'],
-    ['name', 'Ada \uD83C', 'Retype this without line breaks or hidden characters'],
-    ['line1', '12 Elm St\nApt 4', 'Retype this without line breaks or hidden characters'],
-    ['city', '', 'Enter your city'],
-    ['region', '', 'Enter your state'],
-    ['region', 'Ontario', 'Enter a US state, like CA'],
-    ['postal', '', 'Enter your ZIP code'],
-    ['postal', '2134', 'Enter a 5- or 9-digit ZIP code'],
-    ['postal', '02134-12', 'Enter a 5- or 9-digit ZIP code'],
-    ['email', '', 'Enter your e-mail address'],
-    ['email', 'ada@example', 'Enter an e-mail address like name@example.com'],
+    ['name', '  ', 'Enter your name.'],
+    ['name', undefined, 'Enter your name.'],
+    ['name', 'a'.repeat(101), 'Use 100 characters or fewer.'],
+    ['name', 'Ada\u001B[2JPark', 'Retype this without line breaks or hidden characters.'],
+    ['name', 'Ada \uD83C', 'Retype this without line breaks or hidden characters.'],
+    ['line1', '12 Elm St\nApt 4', 'Retype this without line breaks or hidden characters.'],
+    ['city', '', 'Enter your city.'],
+    ['region', '', 'Enter your state.'],
+    ['region', 'Ontario', 'Enter a US state, like CA.'],
+    ['postal', '', 'Enter your ZIP code.'],
+    ['postal', '2134', 'Enter a 5- or 9-digit ZIP code.'],
+    ['postal', '02134-12', 'Enter a 5- or 9-digit ZIP code.'],
+    ['email', '', 'Enter your e-mail address.'],
+    ['email', 'ada@example', 'Enter an e-mail address like name@example.com.'],
   ])('rejects %s %j with one message', (field, text, message) => {
     const actual = contactSchema.safeParse({ ...CONTACT, [field]: text });
 

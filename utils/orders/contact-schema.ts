@@ -19,21 +19,21 @@ function createRequiredSchema(missingMessage: string): z.ZodString {
 
 function createTextSchema(missingMessage: string, maxLength: number): z.ZodString {
   return createRequiredSchema(missingMessage)
-    .max(maxLength, `Use ${maxLength} characters or fewer`)
-    .regex(PRINTABLE_TEXT_PATTERN, 'Retype this without line breaks or hidden characters');
+    .max(maxLength, `Use ${maxLength} characters or fewer.`)
+    .regex(PRINTABLE_TEXT_PATTERN, 'Retype this without line breaks or hidden characters.');
 }
 
 export const contactSchema = z.object({
-  name: createTextSchema('Enter your name', CONTACT_MAX_LENGTHS.name),
-  line1: createTextSchema('Enter your street address', CONTACT_MAX_LENGTHS.line1),
-  city: createTextSchema('Enter your city', CONTACT_MAX_LENGTHS.city),
-  region: createRequiredSchema('Enter your state')
+  name: createTextSchema('Enter your name.', CONTACT_MAX_LENGTHS.name),
+  line1: createTextSchema('Enter your street address.', CONTACT_MAX_LENGTHS.line1),
+  city: createTextSchema('Enter your city.', CONTACT_MAX_LENGTHS.city),
+  region: createRequiredSchema('Enter your state.')
     .transform(parseUsRegion)
-    .pipe(z.string('Enter a US state, like CA')),
-  postal: createRequiredSchema('Enter your ZIP code')
+    .pipe(z.string('Enter a US state, like CA.')),
+  postal: createRequiredSchema('Enter your ZIP code.')
     .transform(parseZipCode)
-    .pipe(z.string('Enter a 5- or 9-digit ZIP code')),
-  email: createTextSchema('Enter your e-mail address', CONTACT_MAX_LENGTHS.email).pipe(
-    z.email('Enter an e-mail address like name@example.com'),
+    .pipe(z.string('Enter a 5- or 9-digit ZIP code.')),
+  email: createTextSchema('Enter your e-mail address.', CONTACT_MAX_LENGTHS.email).pipe(
+    z.email('Enter an e-mail address like name@example.com.'),
   ),
 }) satisfies z.ZodType<OrderContact, OrderContact>;
