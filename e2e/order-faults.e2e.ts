@@ -9,8 +9,8 @@ function launchFilledForm(app, email = CONTACT.email) {
   return app.launch({ path: FORM_PATH, values: { 'order-contact': { ...CONTACT, email } } });
 }
 
-/** The next order reaches the server, and `handleRoute` decides what the app gets instead of the answer. */
-function loseNextAnswer(page, handleRoute = () => undefined) {
+/** The next order reaches the server, and `handleRoute` decides what the app gets instead of the response. */
+function dropNextResponse(page, handleRoute = () => undefined) {
   return page.route(ORDERS_URL_PATTERN, (route) => route.fetch().then(() => handleRoute(route)), {
     times: 1,
   });
@@ -31,14 +31,14 @@ test('a double tap creates one order and opens one payment page', async ({
   expect(await listServerOrders()).toMatchObject([{ state: 'open' }]);
 });
 
-test('after 15 s without an answer the form is kept, and a retry finds the same order', async ({
+test('after 15 s without a response the form is kept, and a retry finds the same order', async ({
   app,
   form,
   page,
   listServerOrders,
 }) => {
   await launchFilledForm(app);
-  await loseNextAnswer(page);
+  await dropNextResponse(page);
 
   await form.tapPay();
   await expect(app.getText(NO_CONNECTION)).toBeVisible({ timeout: 30_000 });
@@ -72,14 +72,14 @@ test('an address corrected after a request that never arrived is the only one or
   expect(orders[0].idempotencyKey).not.toBe(draft.id);
 });
 
-test('an edit after a paid request whose answer was lost does not pay twice', async ({
+test('an edit after a paid request whose response was lost does not pay twice', async ({
   app,
   form,
   page,
   listServerOrders,
 }) => {
   await launchFilledForm(app);
-  await loseNextAnswer(page, (route) => route.abort());
+  await dropNextResponse(page, (route) => route.abort());
   await form.tapPay();
   await expect(app.getText(NO_CONNECTION)).toBeVisible();
 
@@ -97,7 +97,7 @@ test('a launch finds the payment of a request during which the app was killed', 
   listServerOrders,
 }) => {
   await launchFilledForm(app);
-  await loseNextAnswer(page);
+  await dropNextResponse(page);
   await form.tapPay();
   await expect.poll(listServerOrders).toMatchObject([{ state: 'paid' }]);
 

@@ -9,7 +9,7 @@ const catalogCheckSchema = z.object({
   revision: z.int(),
 });
 
-/** The last answered `GET /catalog`; null before the first. */
+/** The last successful `GET /catalog`; null before the first. */
 export const catalogCheckStore = createValueStore('catalog-check', catalogCheckSchema.nullable(), {
   initialValue: null,
 });

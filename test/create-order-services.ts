@@ -4,7 +4,7 @@ import { createMemoryStorage } from '@/test/create-memory-storage';
 
 export const UNREACHABLE = { status: 'unreachable' };
 
-export function createAnswer(status, overrides = {}) {
+export function createOrderResult(status, overrides = {}) {
   return {
     status: 'ok',
     order: { id: 'server-1', orderNumber: 'SL-ZJNJ1MJB', status, ...overrides },

@@ -8,7 +8,7 @@ export type OrderFailure =
 
 export type OrderResult = { readonly status: 'ok'; readonly order: OrderResponse } | OrderFailure;
 
-export interface CatalogDownload {
+interface CatalogDownload {
   /** Not validated: pass it to `parseCatalog`. */
   readonly text: string;
   readonly etag: string | null;

@@ -11,7 +11,7 @@ export interface SampleOrder extends OrderInput, CreateOrderRequest {
   /** A UUID, sent as the request's `Idempotency-Key`. */
   readonly id: string;
   readonly createdAt: string;
-  /** `draft` until the server answers, so the order may or may not exist there. */
+  /** `draft` until the server responds, so the order may or may not exist there. */
   readonly status: 'draft' | OrderStatus;
   readonly serverId?: string;
   readonly orderNumber?: string;
@@ -30,6 +30,6 @@ export type SubmissionFailure =
   | { readonly type: 'invalid-contact'; readonly messages: Partial<OrderContact> };
 
 export type SubmissionResult =
-  | { readonly type: 'answered'; readonly order: SampleOrder }
+  | { readonly type: 'responded'; readonly order: SampleOrder }
   | { readonly type: 'cancelled' }
   | SubmissionFailure;

@@ -17,7 +17,7 @@ import type { Scan } from '@/types/scan.types';
 import { formatPrice } from '@/utils/orders/format-price';
 import { CONTACT_FIELD_NAMES } from '@/utils/orders/is-same-contact';
 
-/** The footer, which rides on the keyboard, plus the focused field's error message. */
+/** The height of the footer, which stays above the keyboard, plus the focused field's error message. */
 const KEYBOARD_CLEARANCE_PT = 120;
 
 interface OrderFormProps {

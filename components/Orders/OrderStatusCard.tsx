@@ -11,6 +11,7 @@ import { AppText } from '@/components/Text/AppText';
 import { COLORS, RADII, SPACING } from '@/constants/design';
 import { openColorScreen } from '@/hooks/open-color-screen';
 import { useOrderedPaint } from '@/hooks/orders/useOrderedPaint';
+import { useAnnouncement } from '@/hooks/scan/useAnnouncement';
 import type { SampleOrder } from '@/types/order.types';
 import { formatPrice } from '@/utils/orders/format-price';
 import { getOrderStage } from '@/utils/orders/order-stage';
@@ -18,6 +19,7 @@ import { getOrderStage } from '@/utils/orders/order-stage';
 export function OrderStatusCard({ order }: { readonly order: SampleOrder }): ReactNode {
   const paint = useOrderedPaint(order.colorId);
   const { badge, title, message } = ORDER_STAGE_TEXT[getOrderStage(order)];
+  useAnnouncement(title);
   return (
     <RowGroup>
       <View style={styles.header}>
@@ -27,13 +29,7 @@ export function OrderStatusCard({ order }: { readonly order: SampleOrder }): Rea
             <IconCircle icon={badge.icon} tone={badge.tone} size={42} />
           </View>
         </View>
-        <AppText
-          role="heading"
-          aria-live="polite"
-          variant="display"
-          isCentered
-          style={styles.title}
-        >
+        <AppText role="heading" variant="display" isCentered style={styles.title}>
           {title}
         </AppText>
         <AppText color={COLORS.textSecondary} isCentered>

@@ -1,7 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Notice, type NoticeProps } from '@/components/Feedback/Notice';
+import { useAnnouncement } from '@/hooks/scan/useAnnouncement';
 import type { PaymentProblem } from '@/utils/orders/get-payment-problem';
 
 const NOTICES: Record<PaymentProblem, NoticeProps> = {
@@ -67,12 +67,10 @@ const NOTICES: Record<PaymentProblem, NoticeProps> = {
   },
 };
 
-/** It hides while the keyboard is open, when a small phone needs the room for the field. */
+/** It hides while the keyboard is open, when a small phone needs the height for the field. */
 export function PaymentNotice({ problem }: { readonly problem: PaymentProblem }): ReactNode {
   const notice = NOTICES[problem];
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${notice.title}. ${notice.message}`);
-  }, [notice]);
+  useAnnouncement(`${notice.title}. ${notice.message}`);
   return isKeyboardVisible ? null : <Notice {...notice} />;
 }

@@ -2,6 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 // Imported before expo-router, because it installs the mock of expo-linking.
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { router, Stack } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 import { unstable_settings } from '@/app/_layout';
 import OrderSampleRoute from '@/app/order-sample';
 import OrderRoute from '@/app/orders/[orderId]';
@@ -10,12 +11,12 @@ import { ORDER_DEEP_LINK_PREFIX } from '@/constants/sample-order';
 import { ServicesContext } from '@/context/services-context';
 import { orderContactStore } from '@/store/order-contact-store';
 import { COLOR_ID, CONTACT } from '@/test/create-order';
-import { createAnswer, createOrderServices } from '@/test/create-order-services';
+import { createOrderResult, createOrderServices } from '@/test/create-order-services';
 
 jest.mock('@/components/App/RootNavigator', () => ({}));
 jest.mock('@/components/Icon/Icon');
 
-const PAYABLE_ANSWER = createAnswer('paying', { checkoutUrl: 'https://checkout.test/1' });
+const PAYABLE_RESULT = createOrderResult('paying', { checkoutUrl: 'https://checkout.test/1' });
 
 const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const listStackedRoutes = () =>
@@ -35,8 +36,8 @@ async function openPaymentPage() {
     haptics: { playFeedback: jest.fn() },
     links: { openBrowser: jest.fn(async () => undefined), closeBrowser: jest.fn() },
   };
-  services.api.createOrder.mockResolvedValue(PAYABLE_ANSWER);
-  services.api.fetchOrder.mockResolvedValue(PAYABLE_ANSWER);
+  services.api.createOrder.mockResolvedValue(PAYABLE_RESULT);
+  services.api.fetchOrder.mockResolvedValue(PAYABLE_RESULT);
   await orderContactStore.updateValue(() => CONTACT);
   const queryClient = new QueryClient();
 
@@ -63,7 +64,7 @@ async function openPaymentPage() {
 
   return {
     links: services.links,
-    completePayment: () => services.api.fetchOrder.mockResolvedValue(createAnswer('paid')),
+    completePayment: () => services.api.fetchOrder.mockResolvedValue(createOrderResult('paid')),
     async openReturnLink(orderId = 'server-1') {
       const url = ORDER_DEEP_LINK_PREFIX + orderId;
       await act(() => Promise.all(linkListeners.map((listener) => listener({ url }))));
@@ -92,6 +93,16 @@ it('shows one confirmation, with no form under it, if the link arrives first', a
   await advanceTime(3100);
 
   expect(listStackedRoutes()).toEqual(['(tabs)', 'search', 'orders/[orderId]']);
+});
+
+it('announces the confirmation to a screen reader', async () => {
+  const { completePayment, openReturnLink } = await openPaymentPage();
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+  completePayment();
+
+  await openReturnLink();
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Order confirmed');
 });
 
 it('leads back to the same form if the link arrives without a payment', async () => {

@@ -25,7 +25,7 @@ async function saveResponse(
   requestedOrder: SampleOrder,
   response: OrderResponse,
 ): Promise<SubmissionResult> {
-  // The answer to a replacement is the replaced order if that one was paid first.
+  // The response to a replacement is the replaced order if that one was paid first.
   const order =
     orderStore.listRecords().find(({ serverId }) => serverId === response.id) ?? requestedOrder;
   const applyResponse = (record: SampleOrder): SampleOrder =>
@@ -34,10 +34,10 @@ async function saveResponse(
   if (applyResponse(order) !== order) await orderStore.updateRecord(order.id, applyResponse);
   if (isOrderPaid(response) || order.id !== requestedOrder.id)
     await deleteReplacementDrafts(response.id);
-  return { type: 'answered', order: orderStore.getRecord(order.id) ?? applyResponse(order) };
+  return { type: 'responded', order: orderStore.getRecord(order.id) ?? applyResponse(order) };
 }
 
-/** Sends a stored order under its key and stores the answer. It rejects only if storage fails. */
+/** Sends a stored order under its key and stores the response. It rejects only if storage fails. */
 export async function sendOrder(
   services: OrderServices,
   order: SampleOrder,

@@ -2,7 +2,7 @@ import { submitOrder } from '@/hooks/orders/submit-order';
 import { orderStore } from '@/store/order-store';
 import { COLOR_ID, CONTACT, createDraftOrder, createOrder } from '@/test/create-order';
 import {
-  createAnswer,
+  createOrderResult,
   createOrderServices,
   createRejection,
   UNREACHABLE,
@@ -45,7 +45,7 @@ describe('the request key', () => {
 
   it('is shared by concurrent submissions', async () => {
     const { api, requests, tapPay } = await createHarness();
-    api.createOrder.mockResolvedValue(createAnswer('paying', { checkoutUrl }));
+    api.createOrder.mockResolvedValue(createOrderResult('paying', { checkoutUrl }));
 
     await Promise.all([tapPay(), tapPay()]);
 
@@ -111,7 +111,7 @@ describe('an edit after an unanswered request', () => {
 
   it('sends nothing if the request was paid', async () => {
     const { api, requests, tapPay } = await createHarness([createDraftOrder()]);
-    api.fetchOrderByKey.mockResolvedValue(createAnswer('paid'));
+    api.fetchOrderByKey.mockResolvedValue(createOrderResult('paid'));
 
     const result = await tapPay(EDITED_INPUT);
 
@@ -121,7 +121,7 @@ describe('an edit after an unanswered request', () => {
 
   it('replaces the order if the request left it payable', async () => {
     const { api, requests, tapPay } = await createHarness([createDraftOrder()]);
-    api.fetchOrderByKey.mockResolvedValue(createAnswer('paying', { checkoutUrl }));
+    api.fetchOrderByKey.mockResolvedValue(createOrderResult('paying', { checkoutUrl }));
 
     await tapPay(EDITED_INPUT);
 
@@ -130,8 +130,8 @@ describe('an edit after an unanswered request', () => {
 
   it('completes an order that has no payment page yet, then replaces it', async () => {
     const { api, requests, tapPay } = await createHarness([createDraftOrder()]);
-    api.fetchOrderByKey.mockResolvedValue(createAnswer('paying'));
-    api.createOrder.mockResolvedValueOnce(createAnswer('paying', { checkoutUrl }));
+    api.fetchOrderByKey.mockResolvedValue(createOrderResult('paying'));
+    api.createOrder.mockResolvedValueOnce(createOrderResult('paying', { checkoutUrl }));
 
     await tapPay(EDITED_INPUT);
 
@@ -143,7 +143,7 @@ describe('an edit after an unanswered request', () => {
 
   it('does not replace an order whose payment is still processing', async () => {
     const { api, requests, tapPay } = await createHarness([createOrder({ status: 'paying' })]);
-    api.createOrder.mockResolvedValue(createAnswer('paying'));
+    api.createOrder.mockResolvedValue(createOrderResult('paying'));
 
     await tapPay(EDITED_INPUT);
 
@@ -166,7 +166,7 @@ describe('an edit after an unanswered request', () => {
 describe('after a decline', () => {
   it('does not retry by itself', async () => {
     const { api, requests, tapPay } = await createHarness([createDraftOrder()]);
-    api.createOrder.mockResolvedValue(createAnswer('failed'));
+    api.createOrder.mockResolvedValue(createOrderResult('failed'));
 
     const result = await tapPay();
 
@@ -176,7 +176,7 @@ describe('after a decline', () => {
 
   it('keeps only the old order if it was paid before its replacement', async () => {
     const { api, tapPay } = await createHarness([createOrder({ status: 'failed', checkoutUrl })]);
-    api.createOrder.mockResolvedValue(createAnswer('paid', { id: 'server-1' }));
+    api.createOrder.mockResolvedValue(createOrderResult('paid', { id: 'server-1' }));
 
     await tapPay(EDITED_INPUT);
 
@@ -189,7 +189,7 @@ describe('after a decline', () => {
     const { api, requests, tapPay } = await createHarness([
       createOrder({ status: 'failed', checkoutUrl }),
     ]);
-    api.createOrder.mockResolvedValueOnce(createAnswer('failed'));
+    api.createOrder.mockResolvedValueOnce(createOrderResult('failed'));
 
     await tapPay();
 

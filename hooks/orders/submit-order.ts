@@ -11,7 +11,7 @@ interface Submission extends OrderServices {
   readonly confirmRepeat: (recentOrder: SampleOrder) => Promise<boolean>;
 }
 
-/** A request outlives its screen, so a reopened form could otherwise overtake it. */
+/** A request outlives its screen, so a reopened form could otherwise race with it. */
 const submissionMutex = new Mutex();
 
 async function createOrder(
@@ -33,7 +33,7 @@ async function createOrder(
 async function resendOrder(submission: Submission, order: SampleOrder): Promise<SubmissionResult> {
   const result = await sendOrder(submission, order);
   const hasExpired =
-    !!order.checkoutUrl && result.type === 'answered' && getOrderStage(result.order) === 'closed';
+    !!order.checkoutUrl && result.type === 'responded' && getOrderStage(result.order) === 'closed';
   return hasExpired ? runNextStep(submission) : result;
 }
 
@@ -45,7 +45,7 @@ async function resolveOrder(submission: Submission, order: SampleOrder): Promise
     await orderStore.deleteRecords([order.id]);
     return runNextStep(submission);
   }
-  if (result.type !== 'answered' || isOrderPaid(result.order)) return result;
+  if (result.type !== 'responded' || isOrderPaid(result.order)) return result;
   const isStillProcessing = !!order.serverId && getOrderStage(result.order) === 'processing';
   return isStillProcessing ? result : runNextStep(submission);
 }

@@ -1,7 +1,11 @@
 import { syncOrders } from '@/hooks/orders/sync-orders';
 import { orderStore } from '@/store/order-store';
 import { createDraftOrder, createOrder } from '@/test/create-order';
-import { createAnswer, createOrderServices, createRejection } from '@/test/create-order-services';
+import {
+  createOrderResult,
+  createOrderServices,
+  createRejection,
+} from '@/test/create-order-services';
 
 const createPaidOrders = (count) =>
   Array.from({ length: count }, (_, index) =>
@@ -16,9 +20,9 @@ it.each(['shipped', 'failed'])('makes no request for a final %s order', async (s
   expect(services.api.fetchOrder).not.toHaveBeenCalled();
 });
 
-it('finds the payment of a request whose answer was lost', async () => {
+it('finds the payment of a request whose response was lost', async () => {
   const services = await createOrderServices([createDraftOrder()]);
-  services.api.fetchOrderByKey.mockResolvedValue(createAnswer('paid'));
+  services.api.fetchOrderByKey.mockResolvedValue(createOrderResult('paid'));
 
   await syncOrders(services);
 
@@ -41,7 +45,7 @@ it('drops an unsent replacement once the declined order is paid', async () => {
     createDraftOrder({ id: 'key-2', replacesOrderId: 'server-1' }),
   ]);
   services.api.fetchOrderByKey.mockResolvedValue(createRejection('not_found'));
-  services.api.fetchOrder.mockResolvedValue(createAnswer('paid'));
+  services.api.fetchOrder.mockResolvedValue(createOrderResult('paid'));
 
   await syncOrders(services);
 
@@ -58,7 +62,7 @@ it('stops at the first failure', async () => {
 
 it('checks at most 100 orders', async () => {
   const services = await createOrderServices(createPaidOrders(1000));
-  services.api.fetchOrder.mockImplementation(async (id) => createAnswer('paid', { id }));
+  services.api.fetchOrder.mockImplementation(async (id) => createOrderResult('paid', { id }));
 
   await syncOrders(services);
 

@@ -10,7 +10,7 @@ export async function syncOrders(services: OrderServices): Promise<boolean> {
   const openOrders = orderStore.listRecords().filter((order) => !isOrderFinal(order));
   for (const order of openOrders.slice(0, MAX_SYNCED_ORDER_COUNT)) {
     const { type } = await refreshOrder(services, order);
-    if (type !== 'answered' && type !== 'unknown-order') return false;
+    if (type !== 'responded' && type !== 'unknown-order') return false;
   }
   return true;
 }

@@ -44,7 +44,7 @@ export function useOrderPayment({
   const [quotedAmountCents, setQuotedAmountCents] = useState<number>();
   const orders = useRecords(orderStore);
   const unpaidOrder = findUnpaidOrder(orders, colorId);
-  // The newest order's total outlasts a price change that this release does not know.
+  // After a price change on the server, the newest order's total supersedes `SAMPLE_TOTAL_CENTS`.
   const amountCents =
     quotedAmountCents ?? (unpaidOrder ?? orders.at(0))?.amountCents ?? SAMPLE_TOTAL_CENTS;
   usePaymentPolling(unpaidOrder);
@@ -82,7 +82,7 @@ export function useOrderPayment({
       setLastResult(result);
       if (result.type === 'price-changed') setQuotedAmountCents(result.amountCents);
       if (result.type === 'invalid-contact') onInvalidContact(result.messages);
-      if (result.type === 'answered') await presentOrder(result.order, contact);
+      if (result.type === 'responded') await presentOrder(result.order, contact);
     });
 
   const problem = isRunning ? null : getPaymentProblem(lastResult, unpaidOrder);

@@ -7,7 +7,7 @@ import type { SampleOrder } from '@/types/order.types';
 
 const POLL_INTERVAL_MS = 3000;
 
-/** Follows a payment while the screen is in front. iOS shows its browser inside the active app. */
+/** Polls `order` while the screen has focus. iOS shows its browser inside the active app. */
 export function usePaymentPolling(order: SampleOrder | undefined): void {
   const services = useServices();
   const isFocused = useIsFocused();

@@ -16,13 +16,13 @@ it('prefers the failure of the last tap to the stage of the order', () => {
 it('reports a decline if Pay itself returned a failed order', () => {
   const order = createOrder({ status: 'failed' });
 
-  expect(getPaymentProblem({ type: 'answered', order }, order)).toBe('declined');
+  expect(getPaymentProblem({ type: 'responded', order }, order)).toBe('declined');
 });
 
 it('does not report a decline if the payment page expired later', () => {
   const order = createOrder({ status: 'paying', checkoutUrl: 'https://checkout.test/1' });
 
-  expect(getPaymentProblem({ type: 'answered', order }, createOrder({ status: 'failed' }))).toBe(
+  expect(getPaymentProblem({ type: 'responded', order }, createOrder({ status: 'failed' }))).toBe(
     'closed',
   );
 });

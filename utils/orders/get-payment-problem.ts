@@ -14,12 +14,12 @@ export function getPaymentProblem(
   unpaidOrder: SampleOrder | undefined,
 ): PaymentProblem | null {
   const resultType = lastResult?.type;
-  if (resultType && resultType !== 'answered' && resultType !== 'cancelled') return resultType;
+  if (resultType && resultType !== 'responded' && resultType !== 'cancelled') return resultType;
 
   const stage = unpaidOrder && getOrderStage(unpaidOrder);
   if (!stage || stage === 'paid' || stage === 'shipped') return null;
   // An order that Pay has just created cannot have expired, so its failure is a decline.
   const wasDeclined =
-    lastResult?.type === 'answered' && getOrderStage(lastResult.order) === 'closed';
+    lastResult?.type === 'responded' && getOrderStage(lastResult.order) === 'closed';
   return wasDeclined ? 'declined' : stage;
 }
