@@ -9,7 +9,7 @@ const persistedStore = createValueStore('entitlement', entitlementRecordSchema.n
 const memoryStore = createStore(() => ({ record: persistedStore.getValue() }));
 
 /**
- * A cache of the app store's answer, null before the first check. Unlike other stores it changes
+ * A cache of the app store's entitlement, null before the first check. Unlike other stores it changes
  * memory first and never rejects, so that a full disk neither withholds Plus nor prolongs it.
  */
 export const entitlementStore: ValueStore<EntitlementRecord | null> = {

@@ -8,11 +8,11 @@ import type { Services } from '@/types/services.types';
 export async function createBillingServices() {
   let reading = createClockReading(0);
   const storage = createMemoryStorage();
-  const relaunch = async () => {
+  const relaunchApp = async () => {
     useBillingSessionStore.setState(useBillingSessionStore.getInitialState());
     await entitlementStore.hydrate(storage);
   };
-  await relaunch();
+  await relaunchApp();
 
   const mocks = {
     storage,
@@ -36,5 +36,5 @@ export async function createBillingServices() {
   const setElapsedDays = (days: number) => {
     reading = createClockReading(days);
   };
-  return { ...mocks, services: mocks as unknown as Services, relaunch, setElapsedDays };
+  return { ...mocks, services: mocks as unknown as Services, relaunchApp, setElapsedDays };
 }

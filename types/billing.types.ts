@@ -57,7 +57,7 @@ export interface Billing {
   restore(): Promise<RestoreResult>;
   /** Opens the store's subscription page. Rejects on failure. */
   manage(): Promise<void>;
-  /** Reports that `getEntitlement` may have a new answer. Returns the unsubscribe function. */
+  /** Reports that `getEntitlement` may have a new result. Returns the unsubscribe function. */
   addChangeListener(listener: () => void): () => void;
   /** Time since boot, sleep included. It times the offline allowance, since users cannot set it. */
   getUptimeMs(): number;
@@ -69,7 +69,7 @@ export interface ClockReading {
 }
 
 export interface EntitlementRecord {
-  /** The answer of the last successful check. */
+  /** The result of the last successful check. */
   readonly entitlement: Entitlement | null;
   /** How much longer `entitlement` holds without a successful check, as of `updatedAt`. */
   readonly allowanceMs: number;
@@ -78,5 +78,5 @@ export interface EntitlementRecord {
   readonly offeredTrialDays?: number;
 }
 
-/** `checking` lasts until the first check of a launch, and only if storage cannot settle it. */
+/** `checking` lasts until the first check of a launch, and only if storage cannot determine it. */
 export type PlusAccess = 'unlocked' | 'locked' | 'checking';

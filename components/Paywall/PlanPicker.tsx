@@ -10,7 +10,7 @@ interface PlanPickerProps {
   readonly onSelect: (plan: Plan) => void;
 }
 
-/** The cards wrap when a long price or large text does not fit three abreast. */
+/** The cards wrap when a long price or large text does not fit in one row. */
 export function PlanPicker({ products, selectedPlan, onSelect }: PlanPickerProps): ReactNode {
   return (
     <View role="radiogroup" aria-label="Plus plans" style={styles.row}>

@@ -1,9 +1,10 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button/Button';
 import { Notice, type NoticeProps } from '@/components/Feedback/Notice';
 import { AppText } from '@/components/Text/AppText';
 import { COLORS, SPACING } from '@/constants/design';
+import { useAnnouncement } from '@/hooks/scan/useAnnouncement';
 import type { Product, PurchaseResult } from '@/types/billing.types';
 import { describeOffer } from '@/utils/billing/describe-offer';
 
@@ -45,10 +46,7 @@ export function PurchasePanel({
 }: PurchasePanelProps): ReactNode {
   const notice = status && STATUS_NOTICES[status];
   const { buttonLabel, terms } = describeOffer(product);
-
-  useEffect(() => {
-    if (notice) AccessibilityInfo.announceForAccessibility(notice.title ?? notice.message);
-  }, [notice]);
+  useAnnouncement(notice && (notice.title ?? notice.message));
 
   return (
     <View style={styles.panel}>

@@ -4,7 +4,7 @@ import { PlusPlanCard } from '@/components/Plus/PlusPlanCard';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { entitlementStore } from '@/store/entitlement-store';
 
-/** A buyer whose offline allowance has run out sees their paused plan, not a sales failure. */
+/** A buyer whose offline allowance has expired sees their paused plan instead of the store error. */
 export function StoreUnavailable(): ReactNode {
   if (useStoredValue(entitlementStore)?.entitlement) return <PlusPlanCard />;
   return (

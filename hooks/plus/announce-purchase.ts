@@ -6,7 +6,7 @@ import { entitlementStore } from '@/store/entitlement-store';
 import type { SubscriptionPlan } from '@/types/billing.types';
 import type { Services } from '@/types/services.types';
 
-/** Confirms the purchase just recorded, after raising anything that could cost the buyer money. */
+/** Confirms the purchase just recorded, after any warning about an unexpected future charge. */
 export async function announcePurchase(services: Services): Promise<void> {
   const { plan, subscription } = entitlementStore.getValue()?.entitlement ?? {};
   const trialEndsAt = plan === 'lifetime' ? undefined : subscription?.trialEndsAt;

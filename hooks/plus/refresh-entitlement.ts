@@ -6,22 +6,22 @@ import type { Services } from '@/types/services.types';
 import { applyEntitlementCheck } from '@/utils/billing/apply-entitlement-check';
 
 let lastSequenceNumber = 0;
-let lastAnsweredSequenceNumber = 0;
+let lastSuccessfulSequenceNumber = 0;
 
-/** Asks the store for the entitlement and records its answer. */
+/** Queries the store for the entitlement and records the result. */
 export async function refreshEntitlement(services: Services): Promise<void> {
   const sequenceNumber = ++lastSequenceNumber;
   await recordEntitlementCheck(services, await services.billing.getEntitlement(), sequenceNumber);
 }
 
-/** Ignores a check that began before the latest answer, so that a slow one cannot undo a purchase. */
+/** Ignores a check that began before the latest successful one, so that it cannot undo a purchase. */
 export async function recordEntitlementCheck(
   services: Services,
   check: EntitlementCheck,
   sequenceNumber = ++lastSequenceNumber,
 ): Promise<void> {
-  if (sequenceNumber < lastAnsweredSequenceNumber) return;
-  if (check.status !== 'unknown') lastAnsweredSequenceNumber = sequenceNumber;
+  if (sequenceNumber < lastSuccessfulSequenceNumber) return;
+  if (check.status !== 'unknown') lastSuccessfulSequenceNumber = sequenceNumber;
   await entitlementStore.updateValue((record) =>
     applyEntitlementCheck(record, check, readClocks(services)),
   );

@@ -3,11 +3,11 @@ import { entitlementStore } from '@/store/entitlement-store';
 import type { Services } from '@/types/services.types';
 import { createTrialReminder, TRIAL_REMINDER_ID } from '@/utils/billing/create-trial-reminder';
 
-const mutex = new Mutex();
+const syncMutex = new Mutex();
 
 /** Schedules or cancels the trial's notification to match the stored entitlement. Idempotent. */
 export async function syncTrialReminder({ clock, notifications }: Services): Promise<void> {
-  await mutex
+  await syncMutex
     .runExclusive(async () => {
       const subscription = entitlementStore.getValue()?.entitlement?.subscription;
       const reminder = createTrialReminder(subscription, clock.getNow());

@@ -44,7 +44,7 @@ async function createReturningBuyer() {
   const context = await createBillingServices();
   context.billing.getEntitlement.mockResolvedValue(LIFETIME_CHECK);
   await refreshEntitlement(context.services);
-  await context.relaunch();
+  await context.relaunchApp();
   return context;
 }
 

@@ -16,7 +16,7 @@ async function setUpGate() {
   jest.mocked(useServices).mockReturnValue(services);
   const { result } = renderHook(usePlusGate);
   const action = jest.fn();
-  const runAndFlush = (operation: () => unknown) =>
+  const runWithTimerFlush = (operation: () => unknown) =>
     act(async () => {
       operation();
       await jest.runAllTimersAsync();
@@ -28,9 +28,9 @@ async function setUpGate() {
         status: 'active',
         entitlement: { plan: 'lifetime' },
       }),
-    runCheck: () => runAndFlush(() => refreshEntitlement(services)),
-    tapFeature: () => runAndFlush(() => result.current.runWithPlus('mood', action)),
-    closePaywall: () => runAndFlush(settleDeferredAction),
+    runCheck: () => runWithTimerFlush(() => refreshEntitlement(services)),
+    tapFeature: () => runWithTimerFlush(() => result.current.runWithPlus('mood', action)),
+    closePaywall: () => runWithTimerFlush(settleDeferredAction),
   };
 }
 

@@ -21,7 +21,7 @@ interface RestoreControls {
   readonly restorePurchases: () => void;
 }
 
-async function restoreAndReport(services: Services): Promise<void> {
+async function runRestoreFlow(services: Services): Promise<void> {
   const result = await services.billing.restore();
   if (result.status === 'cancelled') return;
   await recordEntitlementCheck(services, result);
@@ -38,6 +38,6 @@ export function useRestorePurchases(): RestoreControls {
   const { isRunning, runAction } = useAction();
   return {
     isRestoring: isRunning,
-    restorePurchases: () => void runAction(() => restoreAndReport(services)),
+    restorePurchases: () => void runAction(() => runRestoreFlow(services)),
   };
 }

@@ -73,6 +73,21 @@ it('grants Plus despite a failed acknowledgement, and retries it on the next che
   expect(play.acknowledgePurchase.mock.calls).toEqual([['purchase-token'], ['purchase-token']]);
 });
 
+it('acknowledges a new purchase without waiting for the next check', async () => {
+  const purchase = { ...LIFETIME_PURCHASE, isAcknowledged: false };
+  const { play, billing } = setUpBilling({
+    inapp: [purchase],
+    updates: [{ responseCode: 0, purchases: [purchase] }],
+  });
+  // The two queries before the billing flow.
+  play.queryPurchases.mockResolvedValueOnce([]).mockResolvedValueOnce([]);
+
+  await billing.purchase('lifetime');
+  await jest.runAllTimersAsync();
+
+  expect(play.acknowledgePurchase.mock.calls).toEqual([['purchase-token']]);
+});
+
 it('lists the price and trial of a subscription', async () => {
   expect(await setUpBilling().billing.getProducts()).toEqual([
     { plan: 'yearly', displayPrice: '$29.99', trialDays: 7 },

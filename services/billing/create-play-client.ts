@@ -46,7 +46,7 @@ export function createPlayClient(play: PlayBillingModule): StoreClient {
   };
 }
 
-/** Rejects if either query fails, since half an answer would look like a refund. */
+/** Rejects if either query fails, since a partial result would look like a refund. */
 async function queryAllPurchases(play: PlayBillingModule): Promise<PlayPurchase[]> {
   return (await Promise.all([play.queryPurchases('subs'), play.queryPurchases('inapp')])).flat();
 }

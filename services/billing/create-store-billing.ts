@@ -22,9 +22,9 @@ export function createStoreBilling(client: StoreClient): Billing {
       if (products.length === 0) throw new Error('The store lists none of PRODUCT_IDS');
       return PLANS.flatMap((plan) => products.filter((product) => product.plan === plan));
     },
-    getEntitlement: () => checkEntitlement(client).catch(reportErrorAs('unknown')),
-    purchase: (plan) => purchasePlan(client, plan).catch(reportErrorAs('failed')),
-    restore: () => restorePurchases(client).catch(reportErrorAs('unknown')),
+    getEntitlement: () => checkEntitlement(client).catch(createErrorHandler('unknown')),
+    purchase: (plan) => purchasePlan(client, plan).catch(createErrorHandler('failed')),
+    restore: () => restorePurchases(client).catch(createErrorHandler('unknown')),
     manage: client.openSubscriptions,
     addChangeListener(listener) {
       const subscriptions = [client.addUpdateListener(listener), addReconnectListener(listener)];
@@ -34,11 +34,11 @@ export function createStoreBilling(client: StoreClient): Billing {
   };
 }
 
-/** Offline, a store answers from a cache that may lack a purchase or still hold a refunded one. */
+/** Offline, a store responds from a cache that may lack a purchase or still hold a refunded one. */
 async function checkEntitlement(client: StoreClient): Promise<EntitlementCheck> {
   if (!(await isOnline())) return { status: 'unknown' };
   const purchases = await rejectAfterTimeout(client.listPurchases(), QUERY_TIMEOUT_MS);
-  completeInBackground(client);
+  startPurchaseCompletion(client);
 
   const entitlement = selectEntitlement(purchases);
   if (entitlement) return { status: 'active', entitlement };
@@ -58,7 +58,7 @@ async function purchasePlan(client: StoreClient, plan: Plan): Promise<PurchaseRe
 
   const result = await client.startPurchase(plan);
   if (result.status !== 'purchased') return result;
-  completeInBackground(client);
+  startPurchaseCompletion(client);
   const entitlement = selectEntitlement([...result.purchases, ...ownedPurchases]);
   return entitlement ? { status: 'purchased', entitlement } : { status: 'failed' };
 }
@@ -68,7 +68,7 @@ async function restorePurchases(client: StoreClient): Promise<RestoreResult> {
 }
 
 /** Granting Plus does not wait for it. The next check retries a failure. */
-function completeInBackground(client: StoreClient): void {
+function startPurchaseCompletion(client: StoreClient): void {
   client.completePurchases().catch((error) => console.warn('Purchase completion failed', error));
 }
 
@@ -85,7 +85,7 @@ function addReconnectListener(listener: () => void): { remove(): void } {
   });
 }
 
-function reportErrorAs<Status extends string>(
+function createErrorHandler<Status extends string>(
   status: Status,
 ): (error: unknown) => { status: Status } {
   return (error) => {

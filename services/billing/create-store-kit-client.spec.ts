@@ -45,7 +45,7 @@ describe('getEntitlement', () => {
     ['inactive online, as after a refund', true, true, 'inactive'],
     ['unknown offline', false, false, 'unknown'],
     ['unknown if the connection drops during the query', true, false, 'unknown'],
-  ])('treats an empty answer as %s', async (_, isOnlineBefore, isOnlineAfter, status) => {
+  ])('treats an empty result as %s', async (_, isOnlineBefore, isOnlineAfter, status) => {
     const { billing } = setUpBilling();
     jest
       .mocked(getNetworkStateAsync)
@@ -63,7 +63,7 @@ describe('getEntitlement', () => {
     expect(await billing.getEntitlement()).toEqual({ status: 'unknown' });
   });
 
-  it('is unknown if the store does not answer in 15 s', async () => {
+  it('is unknown if the store does not respond in 15 s', async () => {
     const { storeKit, billing } = setUpBilling();
     storeKit.getCurrentEntitlements.mockReturnValue(new Promise(() => {}));
 

@@ -2,7 +2,7 @@ import type { EntitlementRecord, PlusAccess } from '@/types/billing.types';
 
 /**
  * Reads no clock: only a finished check deducts elapsed time from the allowance. A paying user
- * who returns after a month therefore sees no lock while the store answers.
+ * who returns after a month therefore sees no lock while the check is pending.
  */
 export function getPlusAccess(
   record: EntitlementRecord | null,
