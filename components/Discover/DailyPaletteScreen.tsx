@@ -1,13 +1,13 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
+import { Badge } from '@/components/Chip/Badge';
 import { SavePaletteButton } from '@/components/Discover/SavePaletteButton';
 import { Notice } from '@/components/Feedback/Notice';
 import { DetailScreen } from '@/components/Layout/DetailScreen';
 import { ScreenScrollView } from '@/components/Layout/ScreenScrollView';
 import { RoomPaletteCard } from '@/components/Mood/RoomPaletteCard';
 import { SwatchNotice } from '@/components/Paint/SwatchNotice';
-import { Badge } from '@/components/Chip/Badge';
 import { useDailyPalette } from '@/hooks/discover/useDailyPalette';
 
 export function DailyPaletteScreen(): ReactNode {

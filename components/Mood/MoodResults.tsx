@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { SavePaletteButton } from '@/components/Discover/SavePaletteButton';
 import { EmptyState } from '@/components/Feedback/EmptyState';
 import { Notice } from '@/components/Feedback/Notice';
@@ -10,8 +9,11 @@ import { MoodChips } from '@/components/Mood/MoodChips';
 import { MoodExamples } from '@/components/Mood/MoodExamples';
 import { RoomPaletteCard } from '@/components/Mood/RoomPaletteCard';
 import { SwatchNotice } from '@/components/Paint/SwatchNotice';
+import { useAnnouncement } from '@/hooks/scan/useAnnouncement';
 import { useCatalog } from '@/hooks/useCatalog';
 import { searchMoodPalettes } from '@/utils/palettes/search-mood-palettes';
+
+const NO_RESULTS_TITLE = 'No palettes for that yet';
 
 interface MoodResultsProps {
   readonly phrase: string;
@@ -20,18 +22,18 @@ interface MoodResultsProps {
 
 export function MoodResults({ phrase, onSelectPhrase }: MoodResultsProps): ReactNode {
   const palettes = searchMoodPalettes(useCatalog(), phrase);
+  const isUnmatched = phrase !== '' && palettes.length === 0;
+  useAnnouncement(isUnmatched ? NO_RESULTS_TITLE : null);
 
   if (palettes.length === 0) {
     return (
       <ScreenScrollView keyboardDismissMode="on-drag">
-        {phrase !== '' && (
-          <View aria-live="polite">
-            <EmptyState
-              icon="sparkles-outline"
-              title="No palettes for that yet"
-              message="Try words like calm, cozy, bold"
-            />
-          </View>
+        {isUnmatched && (
+          <EmptyState
+            icon="sparkles-outline"
+            title={NO_RESULTS_TITLE}
+            message="Try words like calm, cozy, bold"
+          />
         )}
         <MoodChips onSelect={onSelectPhrase} />
         <SectionHeader title="Try a phrase" />

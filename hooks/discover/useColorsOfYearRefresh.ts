@@ -8,7 +8,7 @@ import { resolvePicks } from '@/utils/colors-of-year/resolve-picks';
 
 const STALE_TIME_MS = 60 * 60 * 1000;
 
-/** Downloads the picks when the screen comes to the front. A failure keeps the stored ones, silently. */
+/** Downloads the picks when the screen gains focus. A failure keeps the stored ones, silently. */
 export function useColorsOfYearRefresh(): void {
   const { api } = useServices();
   const catalog = useCatalog();

@@ -16,18 +16,18 @@ export function useLocalDate(): string {
 }
 
 function subscribeToDate(clock: Clock, listener: () => void): () => void {
-  let timer: ReturnType<typeof setTimeout>;
+  let timeoutId: ReturnType<typeof setTimeout>;
   const checkDate = (): void => {
     const now = clock.getNow();
-    clearTimeout(timer);
-    timer = setTimeout(checkDate, startOfDay(addDays(now, 1)).getTime() - now.getTime());
+    clearTimeout(timeoutId);
+    timeoutId = setTimeout(checkDate, startOfDay(addDays(now, 1)).getTime() - now.getTime());
     listener();
   };
   checkDate();
   // Timers stop while the app is suspended, and the time zone can change meanwhile.
   const subscription = AppState.addEventListener('change', checkDate);
   return () => {
-    clearTimeout(timer);
+    clearTimeout(timeoutId);
     subscription.remove();
   };
 }

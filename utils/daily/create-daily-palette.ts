@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Catalog } from '@/types/catalog.types';
 import type { DailyPalette } from '@/types/discover.types';
 import type { MoodQuery } from '@/types/mood.types';
@@ -10,7 +11,6 @@ import { matchSchemePaints } from '@/utils/mood/match-scheme-paints';
 import { nameScheme } from '@/utils/mood/name-scheme';
 import { ZERO_TONE } from '@/utils/mood/tone-vector';
 
-const DAY_MS = 86_400_000;
 /** Enough to vary the accents among a shade's pairings, too little to leave them. */
 const MAX_ACCENT_BIAS = 0.2;
 const EMPTY_QUERY: MoodQuery = {
@@ -26,7 +26,7 @@ export function createDailyPalette(
   date: string,
   likedColorIds: readonly string[],
 ): DailyPalette {
-  const dayNumber = Math.abs(Date.parse(date) / DAY_MS);
+  const dayNumber = Math.abs(Date.parse(date) / millisecondsInDay);
   const likedLabs = likedColorIds.flatMap((id) => findColorById(catalog, id)?.lab ?? []);
   const main = selectDailyShade(calculateHueWeights(likedLabs), dayNumber);
   const getRandom = createRandom(dayNumber);

@@ -4,7 +4,7 @@ import { getHueBinIndex } from '@/utils/daily/calculate-hue-weights';
 import { SHADES } from '@/utils/mood/shade-table';
 
 const GOLDEN_RATIO_CONJUGATE = (Math.sqrt(5) - 1) / 2;
-/** Colored enough to have a hue, and quiet enough for a whole wall. */
+/** Below this range of chroma the hue is indistinct; above it a shade is too saturated for a wall. */
 const MIN_WALL_CHROMA = 8;
 const MAX_WALL_CHROMA = 46;
 
@@ -19,7 +19,7 @@ const WALL_SHADES = SHADES.filter(
  * rotate round-robin, so none repeats before the others have appeared.
  */
 export function selectDailyShade(hueWeights: readonly number[], dayNumber: number): Shade {
-  const sample = (dayNumber * GOLDEN_RATIO_CONJUGATE) % 1;
+  const sample = calculateSample(dayNumber);
   let binIndex = 0;
   let binStart = 0;
   while (binIndex < hueWeights.length - 1 && sample >= binStart + hueWeights[binIndex]) {
@@ -31,11 +31,15 @@ export function selectDailyShade(hueWeights: readonly number[], dayNumber: numbe
   ];
 }
 
+function calculateSample(dayNumber: number): number {
+  return (dayNumber * GOLDEN_RATIO_CONJUGATE) % 1;
+}
+
 /** The number of days before `dayNumber` whose sample is in [`start`, `end`). */
 function countEarlierSamples(dayNumber: number, start: number, end: number): number {
   let count = 0;
   for (let day = 0; day < dayNumber; day++) {
-    const sample = (day * GOLDEN_RATIO_CONJUGATE) % 1;
+    const sample = calculateSample(day);
     if (sample >= start && sample < end) count++;
   }
   return count;

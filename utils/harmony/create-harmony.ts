@@ -11,7 +11,7 @@ interface SchemeTarget {
   readonly labs: readonly Lab[];
 }
 
-/** Below this chroma, a 30° turn of hue is a difference of about ΔE 3 or less. */
+/** Below this chroma, a 30° hue rotation is a difference of about ΔE 3 or less. */
 const NEAR_NEUTRAL_CHROMA = 7;
 const TONAL_LIGHTNESSES = [93, 76, 56, 32];
 const WARM_ACCENT_NAMES: readonly ShadeName[] = ['honey', 'terracotta', 'oxblood'];
@@ -41,9 +41,9 @@ function listHueTargets(lab: Lab): SchemeTarget[] {
 }
 
 function listNeutralTargets(lab: Lab): SchemeTarget[] {
-  // The color itself takes the place of the nearest tonal step.
-  const gaps = TONAL_LIGHTNESSES.map((L) => Math.abs(L - lab.L));
-  const nearestIndex = gaps.indexOf(Math.min(...gaps));
+  // The color itself replaces the nearest tonal step.
+  const lightnessGaps = TONAL_LIGHTNESSES.map((L) => Math.abs(L - lab.L));
+  const nearestIndex = lightnessGaps.indexOf(Math.min(...lightnessGaps));
   const otherLightnesses = TONAL_LIGHTNESSES.filter((_, index) => index !== nearestIndex);
   return [
     { kind: 'tonal', labs: otherLightnesses.map((L) => ({ ...lab, L })) },

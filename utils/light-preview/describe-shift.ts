@@ -1,6 +1,6 @@
 import { METAMERISM_THRESHOLD_DELTA_E } from '@/constants/preview-lights';
 
-/** Plain words for a paint's predicted shift. None of them promises that the paint holds. */
+/** The label for `shiftDeltaE`. None says that a paint is stable, since Lab cannot establish that. */
 export function describeShift(shiftDeltaE: number): string {
   if (shiftDeltaE > 2 * METAMERISM_THRESHOLD_DELTA_E) return 'Likely to shift a lot';
   return shiftDeltaE > METAMERISM_THRESHOLD_DELTA_E

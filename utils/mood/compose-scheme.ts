@@ -36,13 +36,13 @@ export function composeScheme(
   const selectNearestShade = (
     names: readonly ShadeName[],
     target: Lab,
-    others: readonly Shade[],
+    otherShades: readonly Shade[],
     minDeltaE: number,
   ): Shade =>
     findBestShade(names.map(getShade), query, ({ lab }) => {
       const shortfall = Math.max(
         0,
-        ...others.map((other) => minDeltaE - calculateDeltaE(lab, other.lab)),
+        ...otherShades.map((other) => minDeltaE - calculateDeltaE(lab, other.lab)),
       );
       const distance =
         LIGHTNESS_WEIGHT * Math.abs(lab.L - target.L) +

@@ -22,18 +22,18 @@ export function matchSchemePaints(
   rotationIndex: number,
 ): CatalogColor[] {
   const labs = listSchemeLabs(scheme);
-  let best = { colors: [] as CatalogColor[], error: Infinity };
+  let bestMatch = { colors: [] as CatalogColor[], error: Infinity };
   for (
     let offset = 0;
-    offset < PALETTE_BRANDS.length && best.error > MAX_ACCEPTED_DELTA_E;
+    offset < PALETTE_BRANDS.length && bestMatch.error > MAX_ACCEPTED_DELTA_E;
     offset++
   ) {
     const brand = PALETTE_BRANDS[(rotationIndex + offset) % PALETTE_BRANDS.length];
     const colors = findDistinctColors(catalog, labs, { brand });
     const error = calculateMaxError(labs, colors);
-    if (error <= best.error) best = { colors, error };
+    if (error <= bestMatch.error) bestMatch = { colors, error };
   }
-  return best.colors;
+  return bestMatch.colors;
 }
 
 function calculateMaxError(labs: readonly Lab[], colors: readonly CatalogColor[]): number {

@@ -38,8 +38,8 @@ export function selectAccentShades(
   const accents: Shade[] = [];
 
   const getScore = (shade: Shade): number => {
-    const others = [main, ...accents];
-    const lightnessGap = Math.min(...others.map(({ lab }) => Math.abs(lab.L - shade.lab.L)));
+    const otherShades = [main, ...accents];
+    const lightnessGap = Math.min(...otherShades.map(({ lab }) => Math.abs(lab.L - shade.lab.L)));
     // After one saturated accent, a second competes with it.
     const competition = Math.max(0, accents[0]?.tone.chroma ?? 0) * Math.max(0, shade.tone.chroma);
     return (
@@ -52,7 +52,7 @@ export function selectAccentShades(
       WEIGHTS.competition * competition -
       WEIGHTS.neutral * Number(NEUTRAL_SHADE_NAMES.includes(shade.name)) -
       WEIGHTS.duplicate *
-        Number(others.some((other) => calculateSimilarity(shade, other) > MAX_SIMILARITY))
+        Number(otherShades.some((other) => calculateSimilarity(shade, other) > MAX_SIMILARITY))
     );
   };
 
@@ -73,7 +73,7 @@ function isAccentCandidate({ lab }: Shade): boolean {
   return lab.L <= MAX_ACCENT_LIGHTNESS;
 }
 
-/** A reversed pairing counts less: navy calms a fuchsia room more than fuchsia suits a navy one. */
+/** A reversed pairing counts less: navy suits a fuchsia room more than fuchsia suits a navy one. */
 function scorePairing(base: Shade, accent: Shade): number {
   if (SHADE_PAIRINGS[base.name].includes(accent.name)) return 1;
   return SHADE_PAIRINGS[accent.name].includes(base.name) ? 0.4 : 0;

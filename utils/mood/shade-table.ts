@@ -4,7 +4,7 @@ import type { Shade } from '@/types/mood.types';
 import { convertHexToLab } from '@/utils/color/convert-hex';
 import { convertLabToLch } from '@/utils/color/convert-lch';
 
-/** Each tone axis is 0 for a middling wall color, and saturates toward ±1. */
+/** Each tone axis is 0 for an average wall color, and saturates toward ±1. */
 export function createShade(name: ShadeName, lab: Lab): Shade {
   const lch = convertLabToLch(lab);
   // The component of (a*, b*) along orange, at a hue of 60°.
