@@ -4,7 +4,7 @@ import type { Basins } from '@/utils/wall-preview/label-basins';
 /** Keeps a short stretch along a dark object from dominating the mean of a boundary. */
 const MAX_SADDLE_STRENGTH = 0.15;
 
-export interface Boundary {
+interface Boundary {
   length: number;
   /** The length-weighted mean of the saddles, which are the weakest points between two basins. */
   strength: number;

@@ -36,8 +36,8 @@ export async function mergeBasins(
   buckets[0] = nodes.slice();
   let bucketIndex = 0;
 
-  const enqueueNode = (node: RegionNode, dueIndex: number): void => {
-    if (!node.isQueued) buckets[dueIndex].push(node);
+  const enqueueNode = (node: RegionNode, targetBucketIndex: number): void => {
+    if (!node.isQueued) buckets[targetBucketIndex].push(node);
     node.isQueued = true;
   };
   const processNode = (node: RegionNode): void => {
@@ -45,8 +45,8 @@ export async function mergeBasins(
     const candidate = node.parent ? null : findMergeCandidate(node);
     if (!candidate) return;
     const fraction = Math.min(1, Math.sqrt(candidate.cost / MAX_MERGED_STRENGTH));
-    const dueIndex = Math.floor(fraction * (BUCKET_COUNT - 1));
-    if (dueIndex > bucketIndex) enqueueNode(node, dueIndex);
+    const targetBucketIndex = Math.floor(fraction * (BUCKET_COUNT - 1));
+    if (targetBucketIndex > bucketIndex) enqueueNode(node, targetBucketIndex);
     else enqueueNode(mergeNodes(node, candidate.neighbor), bucketIndex);
   };
   let position = 0;
@@ -64,10 +64,12 @@ export async function mergeBasins(
 function findMergeCandidate(node: RegionNode): { neighbor: RegionNode; cost: number } | null {
   let bestNeighbor: RegionNode | null = null;
   let bestCost = Infinity;
-  node.boundaries.forEach((boundary, neighbor) => {
-    const strength = boundary.strength;
+  // This lower bound rejects most neighbors without a logarithm.
+  const minSizeCost = COST_PER_DOUBLING * Math.log2(node.cellCount);
+  node.boundaries.forEach(({ strength }, neighbor) => {
+    if (strength > MAX_MERGED_STRENGTH || strength + minSizeCost >= bestCost) return;
     const cost = strength + COST_PER_DOUBLING * Math.log2(node.cellCount + neighbor.cellCount);
-    if (cost >= bestCost || strength > MAX_MERGED_STRENGTH) return;
+    if (cost >= bestCost) return;
     const roughness = Math.sqrt(node.roughness * neighbor.roughness);
     const isOutline = strength > MIN_OUTLINE_STRENGTH + RIDGE_PER_ROUGHNESS * roughness;
     if (isOutline && node.cellCount >= MIN_REGION_CELLS) return;

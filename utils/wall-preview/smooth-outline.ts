@@ -34,23 +34,23 @@ export async function smoothOutline(
     const right = Math.min(width - 1, x + VOTE_RADIUS_PX);
     const top = Math.max(y % VOTE_STRIDE_PX, y - VOTE_RADIUS_PX);
     const bottom = Math.min(height - 1, y + VOTE_RADIUS_PX);
-    let balance = 0;
+    let signedWeightSum = 0;
     for (let row = top; row <= bottom; row += VOTE_STRIDE_PX) {
       for (
-        let voter = row * width + left, last = row * width + right;
-        voter <= last;
-        voter += VOTE_STRIDE_PX
+        let neighbor = row * width + left, lastNeighbor = row * width + right;
+        neighbor <= lastNeighbor;
+        neighbor += VOTE_STRIDE_PX
       ) {
-        const r = data[voter * 4] - red;
-        const g = data[voter * 4 + 1] - green;
-        const b = data[voter * 4 + 2] - blue;
+        const r = data[neighbor * 4] - red;
+        const g = data[neighbor * 4 + 1] - green;
+        const b = data[neighbor * 4 + 2] - blue;
         // An interpreter runs these comparisons several times faster than calls to Math.abs.
         const weight =
           WEIGHT_BY_COLOR_DISTANCE[(r < 0 ? -r : r) + (g < 0 ? -g : g) + (b < 0 ? -b : b)];
-        balance += mask[voter] ? weight : -weight;
+        signedWeightSum += mask[neighbor] ? weight : -weight;
       }
     }
-    return balance > 0 ? 1 : 0;
+    return signedWeightSum > 0 ? 1 : 0;
   };
 
   // The vote starts on both sides of the outline, and spreads only from the pixels that it flips.
