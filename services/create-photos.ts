@@ -2,7 +2,7 @@ import { SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { readPhotoPixels } from '@/services/read-photo-pixels';
 import { transformImage } from '@/services/transform-image';
-import type { Photo, Photos, PickPhotoResult } from '@/types/image.types';
+import type { Photo, Photos, PhotoSource, PickPhotoResult } from '@/types/image.types';
 import { limitSize } from '@/utils/image/limit-size';
 
 const MAX_PHOTO_SIDE_PX = 1600;
@@ -18,7 +18,7 @@ export function createPhotos(deleteTemporaryFile: (uri: string) => void): Photos
     return { uri, width, height };
   };
 
-  const pickPhoto = async (source: 'library' | 'camera'): Promise<PickPhotoResult> => {
+  const pickPhoto = async (source: PhotoSource): Promise<PickPhotoResult> => {
     if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
       return { status: 'denied' };
     }
@@ -49,7 +49,7 @@ export function createPhotos(deleteTemporaryFile: (uri: string) => void): Photos
  * If Android destroys the activity during a pick, the user picks again. `getPendingResultAsync`
  * cannot say which screen asked, so using it could make a room photo a client's logo.
  */
-function launchPicker(source: 'library' | 'camera'): Promise<ImagePicker.ImagePickerResult> {
+function launchPicker(source: PhotoSource): Promise<ImagePicker.ImagePickerResult> {
   return source === 'camera'
     ? ImagePicker.launchCameraAsync()
     : ImagePicker.launchImageLibraryAsync();

@@ -18,13 +18,15 @@ export interface Photo extends Size {
   readonly uri: string;
 }
 
+export type PhotoSource = 'library' | 'camera';
+
 export type PickPhotoResult =
   | { readonly status: 'picked'; readonly photo: Photo }
   | { readonly status: 'cancelled' | 'denied' | 'unreadable' };
 
 export interface Photos {
   /** Opens the system picker or camera. Call `discardPhoto` when the picture is no longer shown. */
-  pickPhoto(source: 'library' | 'camera'): Promise<PickPhotoResult>;
+  pickPhoto(source: PhotoSource): Promise<PickPhotoResult>;
   /** Decodes the photo to sRGB, scaled down so that neither side exceeds `maxSidePx`. */
   readPixels(photo: Photo, maxSidePx: number): Promise<PixelImage>;
   /** Encodes the photo as a base64 PNG, scaled down so that neither side exceeds `maxSidePx`. */

@@ -1,7 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 import { Notice } from '@/components/Feedback/Notice';
-import type { PhotoFailure } from '@/hooks/palettes/usePhotoPalette';
+import type { PhotoFailure } from '@/hooks/palettes/useAnalyzedPhoto';
+import { useAnnouncement } from '@/hooks/scan/useAnnouncement';
 import { useServices } from '@/hooks/useServices';
 
 const FAILURE_TEXTS: Record<PhotoFailure, { title: string; message: string }> = {
@@ -21,10 +21,7 @@ const FAILURE_TEXTS: Record<PhotoFailure, { title: string; message: string }> = 
 
 export function PhotoFailureNotice({ failure }: { readonly failure: PhotoFailure }): ReactNode {
   const { links } = useServices();
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(FAILURE_TEXTS[failure].title),
-    [failure],
-  );
+  useAnnouncement(FAILURE_TEXTS[failure].title);
 
   const action =
     failure === 'denied' ? { label: 'Settings', onPress: links.openSettings } : undefined;

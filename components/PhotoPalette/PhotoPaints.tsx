@@ -7,8 +7,8 @@ import { PaintRow } from '@/components/Paint/PaintRow';
 import { SwatchNotice } from '@/components/Paint/SwatchNotice';
 import { OptionRow } from '@/components/Palettes/OptionRow';
 import { COLORS } from '@/constants/design';
-import type { PhotoExtraction } from '@/hooks/palettes/usePhotoPalette';
 import type { CatalogColor } from '@/types/catalog.types';
+import type { Photo } from '@/types/image.types';
 import { clampValue } from '@/utils/math/clamp-value';
 
 const CARD_ASPECT_RATIO = 8 / 5;
@@ -17,14 +17,16 @@ const MIN_PHOTO_FRACTION = 0.3;
 const MAX_PHOTO_FRACTION = 0.8;
 
 interface PhotoPaintsProps {
-  readonly extraction: PhotoExtraction;
-  readonly keptColors: readonly CatalogColor[];
+  readonly photo: Photo;
+  readonly colors: readonly CatalogColor[];
+  readonly selectedColors: readonly CatalogColor[];
   readonly onToggle: (color: CatalogColor) => void;
 }
 
 export function PhotoPaints({
-  extraction: { photo, colors },
-  keptColors,
+  photo,
+  colors,
+  selectedColors,
   onToggle,
 }: PhotoPaintsProps): ReactNode {
   const photoFraction = clampValue(
@@ -43,7 +45,7 @@ export function PhotoPaints({
             style={{ flex: photoFraction }}
           />
           <View style={[styles.bands, { flex: 1 - photoFraction }]}>
-            {keptColors.map(({ id, hex }) => (
+            {selectedColors.map(({ id, hex }) => (
               <View key={id} style={{ flex: 1, backgroundColor: hex }} />
             ))}
           </View>
@@ -55,7 +57,7 @@ export function PhotoPaints({
           <OptionRow
             key={color.id}
             role="checkbox"
-            isChecked={keptColors.includes(color)}
+            isChecked={selectedColors.includes(color)}
             onPress={() => onToggle(color)}
           >
             <PaintRow color={color} />

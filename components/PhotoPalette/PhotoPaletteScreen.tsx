@@ -9,14 +9,15 @@ import { SaveToPaletteSheet } from '@/components/Palettes/SaveToPaletteSheet';
 import { PhotoFailureNotice } from '@/components/PhotoPalette/PhotoFailureNotice';
 import { PhotoIntro } from '@/components/PhotoPalette/PhotoIntro';
 import { PhotoPaints } from '@/components/PhotoPalette/PhotoPaints';
-import { MenuSheet } from '@/components/Sheet/MenuSheet';
+import { PhotoSourceSheet } from '@/components/PhotoPalette/PhotoSourceSheet';
 import { usePhotoPalette } from '@/hooks/palettes/usePhotoPalette';
 import { formatCount } from '@/utils/text/format-count';
 
 const TITLE = 'Add from photo';
 
 export function PhotoPaletteScreen(): ReactNode {
-  const { extraction, keptColors, failure, isLoading, pickPhoto, toggleColor } = usePhotoPalette();
+  const { analyzedPhoto, selectedColors, failure, isLoading, pickPhoto, toggleColor } =
+    usePhotoPalette();
   const [openSheet, setOpenSheet] = useState<'source' | 'save' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const choosePhoto = (): void => pickPhoto('library');
@@ -30,12 +31,12 @@ export function PhotoPaletteScreen(): ReactNode {
     );
   }
 
-  const footer = extraction ? (
+  const footer = analyzedPhoto ? (
     <ButtonRow>
       <Button label="New photo" variant="secondary" onPress={() => setOpenSheet('source')} />
       <Button
-        label={`Save ${formatCount(keptColors.length, 'paint')}`}
-        isDisabled={keptColors.length === 0}
+        label={`Save ${formatCount(selectedColors.length, 'paint')}`}
+        isDisabled={selectedColors.length === 0}
         onPress={() => setOpenSheet('save')}
       />
     </ButtonRow>
@@ -50,25 +51,21 @@ export function PhotoPaletteScreen(): ReactNode {
     <DetailScreen title={TITLE} footer={footer}>
       <ScreenScrollView>
         {failure && <PhotoFailureNotice failure={failure} />}
-        {extraction ? (
-          <PhotoPaints extraction={extraction} keptColors={keptColors} onToggle={toggleColor} />
+        {analyzedPhoto ? (
+          <PhotoPaints
+            photo={analyzedPhoto.photo}
+            colors={analyzedPhoto.analysis}
+            selectedColors={selectedColors}
+            onToggle={toggleColor}
+          />
         ) : (
           <PhotoIntro />
         )}
       </ScreenScrollView>
-      {openSheet === 'source' && (
-        <MenuSheet
-          title="New photo"
-          items={[
-            { icon: 'image-outline', title: 'Choose photo', onPress: choosePhoto },
-            { icon: 'camera-outline', title: 'Take photo', onPress: takePhoto },
-          ]}
-          onClose={closeSheet}
-        />
-      )}
+      {openSheet === 'source' && <PhotoSourceSheet onSelect={pickPhoto} onClose={closeSheet} />}
       {openSheet === 'save' && (
         <SaveToPaletteSheet
-          colorIds={keptColors.map(({ id }) => id)}
+          colorIds={selectedColors.map(({ id }) => id)}
           suggestedName="Photo palette"
           source="photo"
           onSaved={(paletteId) =>

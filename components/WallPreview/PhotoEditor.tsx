@@ -9,9 +9,9 @@ import { PhotoToolButton } from '@/components/WallPreview/PhotoToolButton';
 import { COLORS, RADII, SPACING } from '@/constants/design';
 import { MAX_WALL_COUNT } from '@/constants/wall-preview';
 import { useAnnouncement } from '@/hooks/scan/useAnnouncement';
-import type { AnalyzedPhoto } from '@/hooks/wall-preview/useRoomPhoto';
+import type { AnalyzedPhoto } from '@/hooks/palettes/useAnalyzedPhoto';
 import type { WallPainting } from '@/hooks/wall-preview/useWallPainting';
-import type { PaintMaterial } from '@/types/wall-preview.types';
+import type { PaintMaterial, PhotoAnalysis } from '@/types/wall-preview.types';
 import type { AddWallRefusal } from '@/utils/wall-preview/add-wall';
 import { describePainting } from '@/utils/wall-preview/describe-painting';
 
@@ -22,7 +22,7 @@ const HINT_BY_REFUSAL: Record<AddWallRefusal, string> = {
   'limit-reached': `A photo holds ${MAX_WALL_COUNT} areas. Undo to add more.`,
 };
 
-interface PhotoEditorProps extends AnalyzedPhoto {
+interface PhotoEditorProps extends AnalyzedPhoto<PhotoAnalysis> {
   readonly wallPainting: WallPainting;
   readonly material: PaintMaterial;
   readonly onReplacePhoto: () => void;

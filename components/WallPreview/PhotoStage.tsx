@@ -3,14 +3,14 @@ import { Button } from '@/components/Button/Button';
 import { ButtonRow } from '@/components/Button/ButtonRow';
 import { LoadingState } from '@/components/Feedback/LoadingState';
 import { PhotoFailureNotice } from '@/components/PhotoPalette/PhotoFailureNotice';
-import { MenuSheet } from '@/components/Sheet/MenuSheet';
+import { PhotoSourceSheet } from '@/components/PhotoPalette/PhotoSourceSheet';
 import { PhotoEditor } from '@/components/WallPreview/PhotoEditor';
 import { PreviewIntro } from '@/components/WallPreview/PreviewIntro';
-import type { RoomPhotoPicker } from '@/hooks/wall-preview/useRoomPhoto';
+import type { PhotoPicker } from '@/hooks/palettes/useAnalyzedPhoto';
 import type { WallPainting } from '@/hooks/wall-preview/useWallPainting';
-import type { PaintMaterial } from '@/types/wall-preview.types';
+import type { PaintMaterial, PhotoAnalysis } from '@/types/wall-preview.types';
 
-interface PhotoStageProps extends RoomPhotoPicker {
+interface PhotoStageProps extends PhotoPicker<PhotoAnalysis> {
   readonly wallPainting: WallPainting;
   readonly material: PaintMaterial;
 }
@@ -48,16 +48,7 @@ export function PhotoStage({
           </ButtonRow>
         </PreviewIntro>
       )}
-      {isMenuOpen && (
-        <MenuSheet
-          title="New photo"
-          items={[
-            { icon: 'image-outline', title: 'Choose photo', onPress: () => pickPhoto('library') },
-            { icon: 'camera-outline', title: 'Take photo', onPress: () => pickPhoto('camera') },
-          ]}
-          onClose={() => setIsMenuOpen(false)}
-        />
-      )}
+      {isMenuOpen && <PhotoSourceSheet onSelect={pickPhoto} onClose={() => setIsMenuOpen(false)} />}
     </>
   );
 }

@@ -9,12 +9,14 @@ import { PhotoStage } from '@/components/WallPreview/PhotoStage';
 import { SheenSelector } from '@/components/WallPreview/SheenSelector';
 import { SPACING } from '@/constants/design';
 import { DEFAULT_FINISH } from '@/constants/rooms';
+import { WORKING_SIDE_PX } from '@/constants/wall-preview';
+import { useAnalyzedPhoto } from '@/hooks/palettes/useAnalyzedPhoto';
 import { useServices } from '@/hooks/useServices';
 import { usePaintSelection } from '@/hooks/wall-preview/usePaintSelection';
-import { useRoomPhoto } from '@/hooks/wall-preview/useRoomPhoto';
 import { useWallPainting } from '@/hooks/wall-preview/useWallPainting';
 import type { CatalogColor } from '@/types/catalog.types';
 import type { Room, Sheen } from '@/types/room.types';
+import { analyzePhoto } from '@/utils/wall-preview/analyze-photo';
 import { createPaintMaterial } from '@/utils/wall-preview/create-paint-material';
 
 interface WallPreviewProps {
@@ -28,7 +30,7 @@ export function WallPreview({ initialPaints, room }: WallPreviewProps): ReactNod
   const [sheen, setSheen] = useState<Sheen>(room?.sheen ?? DEFAULT_FINISH.sheen);
   const selection = usePaintSelection(initialPaints);
   // Held here, so that the painted photo survives a switch to the live view.
-  const photoPicker = useRoomPhoto();
+  const photoPicker = useAnalyzedPhoto(WORKING_SIDE_PX, analyzePhoto);
   const wallPainting = useWallPainting(photoPicker.analyzedPhoto?.analysis ?? null);
   const material = createPaintMaterial(selection.paint.hex, sheen);
 

@@ -1,11 +1,16 @@
 import { act, renderHook, waitFor } from '@testing-library/react-native';
-import { useRoomPhoto } from '@/hooks/wall-preview/useRoomPhoto';
+import { useAnalyzedPhoto } from '@/hooks/palettes/useAnalyzedPhoto';
 import { createGrayImage } from '@/test/create-gray-image';
+import { analyzePhoto } from '@/utils/wall-preview/analyze-photo';
 
 const PHOTO = { uri: 'file:///cache/room.png', width: 8, height: 8 };
 const mockPhotos = { pickPhoto: jest.fn(), readPixels: jest.fn(), discardPhoto: jest.fn() };
 
 jest.mock('@/hooks/useServices', () => ({ useServices: () => ({ photos: mockPhotos }) }));
+
+function renderPicker() {
+  return renderHook(() => useAnalyzedPhoto(800, analyzePhoto));
+}
 
 beforeEach(() => {
   mockPhotos.discardPhoto.mockClear();
@@ -13,8 +18,8 @@ beforeEach(() => {
   mockPhotos.readPixels.mockResolvedValue(createGrayImage(8, 8, () => 200));
 });
 
-it('keeps the photo file until the screen closes', async () => {
-  const { result, unmount } = renderHook(useRoomPhoto);
+it('keeps the photo file until the hook unmounts', async () => {
+  const { result, unmount } = renderPicker();
   await act(async () => result.current.pickPhoto('library'));
   expect(mockPhotos.discardPhoto).not.toHaveBeenCalled();
 
@@ -23,8 +28,8 @@ it('keeps the photo file until the screen closes', async () => {
   expect(mockPhotos.discardPhoto).toHaveBeenCalledWith(PHOTO);
 });
 
-it('discards the photo file if the screen closes during the analysis', async () => {
-  const { result, unmount } = renderHook(useRoomPhoto);
+it('discards the photo file if the hook unmounts during the analysis', async () => {
+  const { result, unmount } = renderPicker();
   act(() => void result.current.pickPhoto('library'));
 
   unmount();
@@ -34,7 +39,7 @@ it('discards the photo file if the screen closes during the analysis', async () 
 
 it('reports and discards a photo that cannot be decoded', async () => {
   mockPhotos.readPixels.mockRejectedValue(new Error('invalid PNG'));
-  const { result } = renderHook(useRoomPhoto);
+  const { result } = renderPicker();
 
   await act(async () => result.current.pickPhoto('library'));
 
