@@ -16,14 +16,14 @@ export async function transformImage(
   saveOptions: SaveOptions,
 ): Promise<ImageResult> {
   const nativeObjects: { release(): void }[] = [];
-  const retain = <Item extends { release(): void }>(item: Item): Item => {
+  const trackNativeObject = <Item extends { release(): void }>(item: Item): Item => {
     nativeObjects.push(item);
     return item;
   };
   try {
-    const context = retain(ImageManipulator.manipulate(uri));
-    addSteps(context, retain(await context.renderAsync()));
-    return await retain(await context.renderAsync()).saveAsync(saveOptions);
+    const context = trackNativeObject(ImageManipulator.manipulate(uri));
+    addSteps(context, trackNativeObject(await context.renderAsync()));
+    return await trackNativeObject(await context.renderAsync()).saveAsync(saveOptions);
   } finally {
     // Each holds a full bitmap, which would otherwise stay until the next garbage collection.
     for (const nativeObject of nativeObjects) nativeObject.release();

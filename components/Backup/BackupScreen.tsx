@@ -24,7 +24,7 @@ export function BackupScreen(): ReactNode {
   const counts = useLibraryCounts();
   const { isImporting, outcome, startImport, clearOutcome } = useImportBackup();
   const { isRunning: isExporting, runAction } = useAction();
-  const hasWork = Object.values(counts).some((count) => count > 0);
+  const hasRecords = Object.values(counts).some((count) => count > 0);
 
   const startExport = (): Promise<boolean> =>
     runAction(() => exportBackup(services), {
@@ -35,12 +35,12 @@ export function BackupScreen(): ReactNode {
     <ButtonRow>
       <Button
         label="Import backup"
-        variant={hasWork ? 'secondary' : 'primary'}
+        variant={hasRecords ? 'secondary' : 'primary'}
         isLoading={isImporting}
         isDisabled={isExporting}
         onPress={startImport}
       />
-      {hasWork && (
+      {hasRecords && (
         <Button
           label="Export backup"
           isLoading={isExporting}
@@ -58,16 +58,16 @@ export function BackupScreen(): ReactNode {
           <BackupIllustration />
           <View style={styles.intro}>
             <AppText role="heading" variant="title">
-              {hasWork ? 'Keep your work safe' : 'Nothing to back up yet'}
+              {hasRecords ? 'Keep your work safe' : 'Nothing to back up yet'}
             </AppText>
             <AppText color={COLORS.textSecondary}>
-              {hasWork
+              {hasRecords
                 ? 'It lives only on this phone. Export a file and save it somewhere else, like your cloud drive.'
                 : 'Once you save a scan, palette or room, you can export it here. Moving from another phone? Import its backup.'}
             </AppText>
           </View>
         </Card>
-        {hasWork && (
+        {hasRecords && (
           <>
             <SectionHeader title="In your backup" />
             <LibrarySummary counts={counts} />

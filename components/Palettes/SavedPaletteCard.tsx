@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
-import { PaletteCard } from '@/components/Palettes/PaletteCard';
+import { Touchable } from '@/components/Button/Touchable';
+import { Card } from '@/components/Card/Card';
+import { ListRow } from '@/components/List/ListRow';
+import { PaletteStrip } from '@/components/Paint/PaletteStrip';
 import { openPaletteScreen } from '@/hooks/palettes/open-palette-screen';
 import { usePaletteSubtitle } from '@/hooks/palettes/usePaletteSubtitle';
 import { useCatalog } from '@/hooks/useCatalog';
@@ -18,14 +21,19 @@ export function SavedPaletteCard({
   palette,
   isProjectHidden = false,
 }: SavedPaletteCardProps): ReactNode {
-  const catalog = useCatalog();
+  const hexes = listColorHexes(useCatalog(), palette.colorIds, MAX_BAND_COUNT);
   const subtitle = usePaletteSubtitle(palette);
   return (
-    <PaletteCard
-      name={palette.name}
-      subtitle={isProjectHidden ? formatPaletteSubtitle(palette) : subtitle}
-      hexes={listColorHexes(catalog, palette.colorIds, MAX_BAND_COUNT)}
-      onPress={() => openPaletteScreen(palette.id)}
-    />
+    <Touchable onPress={() => openPaletteScreen(palette.id)}>
+      <Card>
+        {hexes.length > 0 && <PaletteStrip hexes={hexes} />}
+        <ListRow
+          title={palette.name}
+          titleVariant="headline"
+          subtitle={isProjectHidden ? formatPaletteSubtitle(palette) : subtitle}
+          hasChevron
+        />
+      </Card>
+    </Touchable>
   );
 }

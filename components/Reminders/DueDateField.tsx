@@ -13,7 +13,7 @@ import {
 } from '@/utils/reminders/create-due-date-form-schema';
 import { convertToDueDate, formatDueDate, getDueTime } from '@/utils/reminders/due-date';
 
-const QUICK_CHOICES = [
+const INTERVAL_PRESETS = [
   { label: '6 months', monthCount: 6 },
   { label: '1 year', monthCount: 12 },
   { label: '2 years', monthCount: 24 },
@@ -30,7 +30,7 @@ export function DueDateField({ control, now }: DueDateFieldProps): ReactNode {
     field: { value, onChange },
     fieldState: { error },
   } = useController({ control, name: 'dueDate' });
-  const options = QUICK_CHOICES.map(({ label, monthCount }) => ({
+  const options = INTERVAL_PRESETS.map(({ label, monthCount }) => ({
     label,
     value: convertToDueDate(addMonths(now, monthCount)),
   }));

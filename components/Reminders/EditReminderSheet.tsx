@@ -22,7 +22,11 @@ export function EditReminderSheet({ reminder, onClose }: EditReminderSheetProps)
       message: 'Its calendar event and its alert go with it.',
       choices: [{ value: 'delete', label: 'Delete', isDestructive: true }],
     });
-    if (choice && (await runAction(() => deleteReminder(services, reminder)))) onClose();
+    if (!choice) return;
+    const isDeleted = await runAction(() => deleteReminder(services, reminder), {
+      failureMessage: 'We couldn’t delete this reminder. Try again.',
+    });
+    if (isDeleted) onClose();
   };
 
   return (

@@ -15,9 +15,9 @@ export function RemindersLink({
 }): ReactNode {
   const today = convertToDueDate(useNow());
   const dueCount = reminders.filter(({ dueDate }) => dueDate <= today).length;
-  const next = sortByDueDate(reminders).at(0);
-  const upcomingText = next
-    ? `Next on ${formatDueDate(next.dueDate)}`
+  const nextReminder = sortByDueDate(reminders).at(0);
+  const upcomingText = nextReminder
+    ? `Next on ${formatDueDate(nextReminder.dueDate)}`
     : 'Reorder before it dries out';
   return (
     <ListRow

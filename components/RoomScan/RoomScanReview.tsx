@@ -30,7 +30,7 @@ export function RoomScanReview({
   usePreventRemove(savedRoomId === null, async ({ data }) => {
     if (await confirmDiscard()) navigation.dispatch(data.action);
   });
-  // Navigating in an effect lets the guard above lift first.
+  // An effect navigates only after the render that disables `usePreventRemove`.
   useEffect(() => {
     if (savedRoomId) openRoomScreen(savedRoomId, { method: 'replace' });
   }, [savedRoomId]);

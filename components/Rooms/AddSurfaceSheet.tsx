@@ -17,7 +17,7 @@ import { listSizePresets } from '@/utils/rooms/list-size-presets';
 
 const KIND_OPTIONS = SURFACE_KINDS.map((value) => ({ value, label: SURFACE_LABELS[value] }));
 
-/** Stays open after each surface, so that a whole room is entered in one go. */
+/** Stays open after each surface, so that several can be added without reopening it. */
 export function AddSurfaceSheet(props: AddSurfaceOptions): ReactNode {
   const { geometry } = props;
   const unitSystem = useUnitSystem();

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { DetailScreen } from '@/components/Layout/DetailScreen';
 import { MissingScreen } from '@/components/Layout/MissingScreen';
 import { ScreenScrollView } from '@/components/Layout/ScreenScrollView';
@@ -7,12 +7,11 @@ import { RoomEditor } from '@/components/Rooms/RoomEditor';
 import { RoomLinks } from '@/components/Rooms/RoomLinks';
 import { RoomMenu } from '@/components/Rooms/RoomMenu';
 import { RoomPaintCard } from '@/components/Rooms/RoomPaintCard';
+import { useRetainedRecord } from '@/hooks/palettes/useRetainedRecord';
 import { usePaint } from '@/hooks/rooms/usePaint';
 import { useAction } from '@/hooks/useAction';
 import { useNavigateBack } from '@/hooks/useNavigateBack';
-import { useRecord } from '@/hooks/useRecord';
 import { roomStore } from '@/store/room-store';
-import type { Room } from '@/types/room.types';
 import { editGeometry } from '@/utils/rooms/edit-geometry';
 
 interface RoomScreenProps {
@@ -23,16 +22,15 @@ interface RoomScreenProps {
 export function RoomScreen({ roomId, isNew }: RoomScreenProps): ReactNode {
   const navigateBack = useNavigateBack();
   const { runAction } = useAction();
-  // Keeps the room on screen, in place of "Not found", while the screen slides away after a deletion.
-  const [deletedRoom, setDeletedRoom] = useState<Room | null>(null);
-  const room = useRecord(roomStore, roomId) ?? deletedRoom;
+  const [room, retainRoom] = useRetainedRecord(roomStore, roomId);
   const paint = usePaint(room?.colorId);
   if (!room) return <MissingScreen subject="room" />;
 
   const deleteRoom = async (): Promise<void> => {
-    setDeletedRoom(room);
+    retainRoom();
     const isDeleted = await runAction(() => roomStore.deleteRecords([roomId]), {
       successMessage: 'Room deleted',
+      failureMessage: 'We couldn’t delete this room. Try again.',
     });
     if (isDeleted) navigateBack();
   };

@@ -16,7 +16,7 @@ export const ROOM_POINTS = {
 
 const ANALYSIS_TIMEOUT_MS = 45_000;
 
-export function createRoomPng() {
+function createRoomPng() {
   const { data, width, height } = createRoomPhoto(3, 'white-on-white', 480, 480).image;
   return sharp(data, { raw: { width, height, channels: 4 } })
     .png()

@@ -2,6 +2,7 @@ import { exportBackup } from '@/hooks/backup/export-backup';
 import { paletteStore } from '@/store/palette-store';
 import { reminderStore } from '@/store/reminder-store';
 import { scanQuotaStore } from '@/store/scan-quota-store';
+import { scanStore } from '@/store/scan-store';
 import { readSampleBackup } from '@/test/create-backup';
 import { createBackupDevice } from '@/test/create-backup-device';
 import { createPaletteRecords } from '@/test/create-palette';
@@ -18,7 +19,7 @@ beforeEach(async () => {
 });
 
 describe('exportBackup', () => {
-  it('exports all of the work and none of the state of the device', async () => {
+  it('exports every record and no device-specific state', async () => {
     await scanQuotaStore.updateValue(() => ({ freeScansLeft: 1 }));
     await reminderStore.updateRecord('upward-can', (item) => ({ ...item, calendarEventId: '7' }));
 
@@ -29,6 +30,19 @@ describe('exportBackup', () => {
     expect(JSON.parse(content)).toEqual({
       ...JSON.parse(readSampleBackup()),
       exportedAt: device.clock.getNow().toISOString(),
+    });
+  });
+
+  it('preserves isLightUncertain through an export and an import', async () => {
+    await scanStore.updateRecord('scan-1', (scan) => ({ ...scan, isLightUncertain: true }));
+    await exportBackup(device);
+    const emptyDevice = await createBackupDevice();
+
+    await emptyDevice.importText(listSharedFiles()[0].content);
+
+    expect(scanStore.getRecord('scan-1')).toMatchObject({
+      isLightUncertain: true,
+      isImported: true,
     });
   });
 

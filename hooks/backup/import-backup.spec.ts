@@ -118,7 +118,7 @@ describe('importBackup on an empty device', () => {
   });
 });
 
-describe('importBackup over existing work', () => {
+describe('importBackup with existing records', () => {
   it('keeps a palette that was edited after the backup, without asking', async () => {
     await paletteStore.saveRecord({ ...OLDER_HALL, updatedAt: '2026-12-01T00:00:00.000Z' });
 
@@ -144,7 +144,7 @@ describe('importBackup over existing work', () => {
     },
   );
 
-  it('changes nothing if that question is cancelled', async () => {
+  it('changes nothing if the replacement dialog is cancelled', async () => {
     await paletteStore.saveRecord(OLDER_HALL);
     device.dialogs.askChoice.mockResolvedValue(null);
     const expected = device.takeSnapshot();

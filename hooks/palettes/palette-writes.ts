@@ -5,7 +5,7 @@ import type { Clock } from '@/types/device.types';
 import type { Palette } from '@/types/palette.types';
 import { appendLikedColors } from '@/utils/palettes/append-liked-colors';
 
-export type PaletteFields = Omit<Palette, 'id' | 'createdAt' | 'updatedAt'>;
+type PaletteFields = Omit<Palette, 'id' | 'createdAt' | 'updatedAt'>;
 
 export async function createPalette(clock: Clock, fields: PaletteFields): Promise<Palette> {
   const createdAt = clock.getNow().toISOString();

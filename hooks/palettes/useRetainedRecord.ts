@@ -4,7 +4,7 @@ import type { RecordStore, StoredRecord } from '@/store/create-record-store';
 
 /**
  * `useRecord` for a screen that deletes its own record. Call the returned function before the
- * deletion, so that the screen does not turn into "Not found" while it slides away.
+ * deletion, so that the screen does not render "Not found" during its exit transition.
  */
 export function useRetainedRecord<Item extends StoredRecord>(
   store: RecordStore<Item>,

@@ -15,7 +15,7 @@ export function useDeleteProject(
   const { dialogs, files } = useServices();
   const { runAction } = useAction();
 
-  const deleteAndLeave = async (paletteAction: 'keep' | 'delete'): Promise<void> => {
+  const deleteProjectAndNavigateBack = async (paletteAction: 'keep' | 'delete'): Promise<void> => {
     onBeforeDelete();
     const status = await deleteProject(files, project, paletteAction);
     if (status === 'deleted') showToast('success', 'Project deleted');
@@ -32,7 +32,7 @@ export function useDeleteProject(
       createDeletionQuestion(project.name, paletteCount, roomCount),
     );
     if (!paletteAction) return;
-    await runAction(() => deleteAndLeave(paletteAction), {
+    await runAction(() => deleteProjectAndNavigateBack(paletteAction), {
       failureMessage: 'We couldn’t delete this project, so nothing changed. Try again.',
     });
   };

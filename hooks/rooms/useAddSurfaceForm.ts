@@ -37,9 +37,9 @@ export function useAddSurfaceForm({ geometry, onAdd, onClose }: AddSurfaceOption
   const unitSystem = useUnitSystem();
   const { runAction } = useAction();
   const confirmDiscard = useConfirmDiscard();
-  const carriedSize = { heightM: geometry.walls.at(-1)?.heightM };
+  const defaultWallSize = { heightM: geometry.walls.at(-1)?.heightM };
   const [kind, setKind] = useState<SurfaceKind>('wall');
-  const [filledSize, setFilledSize] = useState<Partial<SurfaceSize>>(carriedSize);
+  const [filledSize, setFilledSize] = useState<Partial<SurfaceSize>>(defaultWallSize);
   const filledValues = formatFormValues(filledSize, unitSystem);
   const form = useForm<SurfaceFormValues, unknown, SurfaceSize>({
     resolver: zodResolver(createSurfaceFormSchema(kind, unitSystem, filledSize)),
@@ -78,7 +78,7 @@ export function useAddSurfaceForm({ geometry, onAdd, onClose }: AddSurfaceOption
     selectKind: (selectedKind) => {
       setKind(selectedKind);
       if (selectedKind !== kind && !hasTypedText())
-        fillSize(selectedKind === 'wall' ? carriedSize : {});
+        fillSize(selectedKind === 'wall' ? defaultWallSize : {});
     },
     addAndContinue: () =>
       addSurface(({ heightM }) => {

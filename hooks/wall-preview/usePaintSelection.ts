@@ -14,7 +14,7 @@ export interface PaintSelection {
   readonly searchPaint: () => Promise<void>;
 }
 
-/** The options are listed once, so that saving a color does not reorder them under the thumb. */
+/** `options` is computed on mount only, so that saving a color does not reorder it. */
 export function usePaintSelection(initialPaints: readonly CatalogColor[]): PaintSelection {
   const catalog = useCatalog();
   const palettes = useRecords(paletteStore);

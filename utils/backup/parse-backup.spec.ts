@@ -81,7 +81,7 @@ describe('parseBackup', () => {
     expect(result).toEqual({ status: 'rejected', reason });
   });
 
-  it('reports a cut anywhere after the format name as truncated', async () => {
+  it('reports any prefix that includes the format name as truncated', async () => {
     const lengths = fc.integer({ min: 32, max: SAMPLE_TEXT.lastIndexOf('}') });
 
     await fc.assert(
@@ -106,7 +106,7 @@ describe('parseBackup', () => {
     ['its “rooms” entry', (json) => delete json.rooms],
     ['its “version” entry', (json) => delete json.version],
     ['its “likedColorIds” entry', (json) => (json.likedColorIds = Array(501).fill('a'))],
-  ])('names the damage in %s', async (expected, edit) => {
+  ])('reports an invalid value at %s', async (expected, edit) => {
     const result = await parseBackup(editSample(edit));
 
     expect(describeRejection(result).message).toContain(`We can’t read ${expected}.`);

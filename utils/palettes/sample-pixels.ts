@@ -17,39 +17,39 @@ export function samplePixels({ width, height, data }: PixelImage): number[] {
       `data has ${data.length} bytes, but a ${width}×${height} image needs ${pixelCount * 4}`,
     );
   }
-  const opaqueIndexes = sampleIndexes(pixelCount).filter(
+  const opaqueIndices = sampleStratifiedIndices(pixelCount).filter(
     (index) => data[index * 4 + 3] >= MIN_OPAQUE_ALPHA,
   );
-  const indexes =
-    opaqueIndexes.length >= SAMPLE_COUNT / 8 ? opaqueIndexes : sampleVisibleIndexes(data);
-  return indexes.map(
+  const indices =
+    opaqueIndices.length >= SAMPLE_COUNT / 8 ? opaqueIndices : sampleVisibleIndices(data);
+  return indices.map(
     (index) => (data[index * 4] << 16) | (data[index * 4 + 1] << 8) | data[index * 4 + 2],
   );
 }
 
 /** One random index from each of equal strata. A fixed stride would alias on stripes. */
-function sampleIndexes(length: number): number[] {
+function sampleStratifiedIndices(length: number): number[] {
   const count = Math.min(length, SAMPLE_COUNT);
   const stratumLength = length / count;
   const getRandom = createRandom(RANDOM_SEED);
-  const indexes: number[] = [];
+  const indices: number[] = [];
   for (let stratum = 0; stratum < count; stratum++) {
-    indexes.push(((stratum + getRandom()) * stratumLength) | 0);
+    indices.push(((stratum + getRandom()) * stratumLength) | 0);
   }
-  return indexes;
+  return indices;
 }
 
 /** Reads every alpha, because sampling can miss a small subject on a transparent background. */
-function sampleVisibleIndexes(data: PixelImage['data']): number[] {
+function sampleVisibleIndices(data: PixelImage['data']): number[] {
   const { length } = data;
-  const coveredIndexes: number[] = [];
+  const coveredIndices: number[] = [];
   let maxAlpha = 0;
   for (let offset = 3; offset < length; offset += 4) {
     const alpha = data[offset];
     if (alpha === 0) continue;
     if (alpha > maxAlpha) maxAlpha = alpha;
-    coveredIndexes.push(offset >> 2);
+    coveredIndices.push(offset >> 2);
   }
-  const visibleIndexes = coveredIndexes.filter((index) => data[index * 4 + 3] * 2 >= maxAlpha);
-  return sampleIndexes(visibleIndexes.length).map((position) => visibleIndexes[position]);
+  const visibleIndices = coveredIndices.filter((index) => data[index * 4 + 3] * 2 >= maxAlpha);
+  return sampleStratifiedIndices(visibleIndices.length).map((position) => visibleIndices[position]);
 }

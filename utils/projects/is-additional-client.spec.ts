@@ -17,7 +17,7 @@ it.each([
   ['renaming one of two clients', ['Ash', 'Birch'], { id: '1', clientName: 'Cedar' }, false],
   ['a new project for one of two clients', ['Ash', 'Birch'], { clientName: 'Birch' }, false],
   ['a third client', ['Ash', 'Birch'], { clientName: 'Cedar' }, true],
-])('judges %s', (_, clientNames, draft, expected) => {
+])('classifies %s', (_, clientNames, draft, expected) => {
   const projects = clientNames.map((clientName, index) =>
     createProjectRecord({ id: `${index}`, clientName }),
   );

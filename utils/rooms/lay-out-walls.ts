@@ -6,7 +6,7 @@ const MIN_ROW_SAVING_RATIO = 0.8;
 /** Ends the search for a frame that is too small for its gaps and labels at any scale. */
 const MIN_POINTS_PER_METER = 0.01;
 
-export interface WallFrame {
+interface WallFrame {
   readonly widthPt: number;
   readonly maxHeightPt: number;
   readonly maxWallHeightPt: number;
@@ -31,23 +31,23 @@ export function layOutWalls<Wall extends SurfaceSize>(
     rows: wrapWalls(walls, pointsPerMeter, frame),
   });
 
-  let largest = createLayout(
+  let largestLayout = createLayout(
     Math.min(
       frame.widthPt / findMaximum(walls, 'widthM'),
       frame.maxWallHeightPt / findMaximum(walls, 'heightM'),
     ),
   );
   while (
-    measureHeight(largest, frame) > frame.maxHeightPt &&
-    largest.pointsPerMeter > MIN_POINTS_PER_METER
+    measureHeight(largestLayout, frame) > frame.maxHeightPt &&
+    largestLayout.pointsPerMeter > MIN_POINTS_PER_METER
   ) {
-    largest = createLayout(largest.pointsPerMeter * SCALE_STEP_RATIO);
+    largestLayout = createLayout(largestLayout.pointsPerMeter * SCALE_STEP_RATIO);
   }
   for (let ratio = SCALE_STEP_RATIO; ratio > MIN_ROW_SAVING_RATIO; ratio *= SCALE_STEP_RATIO) {
-    const smaller = createLayout(largest.pointsPerMeter * ratio);
-    if (smaller.rows.length < largest.rows.length) return smaller;
+    const smallerLayout = createLayout(largestLayout.pointsPerMeter * ratio);
+    if (smallerLayout.rows.length < largestLayout.rows.length) return smallerLayout;
   }
-  return largest;
+  return largestLayout;
 }
 
 function wrapWalls<Wall extends SurfaceSize>(

@@ -4,7 +4,7 @@ const WINDOW_SILL_HEIGHT_M = 1;
 /** The share of a low wall's spare height that lies below a window. */
 const SILL_HEIGHT_RATIO = 0.7;
 
-export interface PositionedOpening extends Opening {
+interface PositionedOpening extends Opening {
   readonly leftM: number;
   readonly bottomM: number;
 }

@@ -16,9 +16,9 @@ export function renderHeader(spec: Spec): Markup {
     </div>
     <div class="title"><h1><bdi>${project.name}</bdi></h1>${logo}</div>
     <dl class="facts">
-      ${project.clientName && renderFact('Prepared for', project.clientName)}
-      ${renderFact('Date', format(date, 'MMMM d, yyyy'))}
-      ${renderFact('Contents', formatProjectContents(palettes.length, rooms.length))}
+      ${project.clientName && renderField('Prepared for', project.clientName)}
+      ${renderField('Date', format(date, 'MMMM d, yyyy'))}
+      ${renderField('Contents', formatProjectContents(palettes.length, rooms.length))}
     </dl>
     <div class="notices">
       <p><strong>Check a physical swatch before buying.</strong> Screens and printers shift color.
@@ -28,7 +28,7 @@ export function renderHeader(spec: Spec): Markup {
   </header>`;
 }
 
-function renderFact(label: string, value: string): Markup {
+function renderField(label: string, value: string): Markup {
   return createMarkup`<div><dt class="label">${label}</dt><dd><bdi>${value}</bdi></dd></div>`;
 }
 
