@@ -3,8 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { Touchable } from '@/components/Button/Touchable';
 import { Icon } from '@/components/Icon/Icon';
 import { COLORS, FONTS, MAX_FONT_SCALES, MIN_TARGET_PT, RADII, SPACING } from '@/constants/design';
-
-const MAX_QUERY_LENGTH = 100;
+import { MAX_QUERY_LENGTH } from '@/constants/search';
 
 interface SearchFieldProps extends TextInputProps {
   readonly label: string;

@@ -1,3 +1,4 @@
+import { MAX_QUERY_LENGTH } from '@/constants/search';
 import type { Catalog, CatalogColor } from '@/types/catalog.types';
 import { findNearestColors } from '@/utils/catalog/find-nearest-colors';
 import { getColorAtRow } from '@/utils/catalog/get-color-at-row';
@@ -12,8 +13,6 @@ import {
 import { tokenizeQuery } from '@/utils/catalog/search/tokenize-query';
 import { convertHexToLab } from '@/utils/color/convert-hex';
 
-/** Characters past this length are ignored. */
-export const MAX_QUERY_LENGTH = 80;
 const MAX_RESULT_COUNT = 50;
 
 /** The first characters of a brand or code after a name, which should not empty the results. */
@@ -21,7 +20,11 @@ const INCOMPLETE_SUFFIX_PATTERN = /( by)? [a-z]{1,2}$/;
 
 /** Finds paints by name, code, brand or hex value, best hit first. See docs/catalog.md. */
 export function searchColors(catalog: Catalog, query: string): CatalogColor[] {
-  const text = query.trim().slice(0, MAX_QUERY_LENGTH);
+  // Pasted text can hold invisible format characters, such as U+200B and U+2060.
+  const text = query
+    .replace(/\p{Cf}/gu, '')
+    .trim()
+    .slice(0, MAX_QUERY_LENGTH);
   const tokens = tokenizeQuery(text);
   if (tokens.length === 0) return [];
 

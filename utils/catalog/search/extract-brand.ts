@@ -1,13 +1,14 @@
 import type { Brand } from '@/constants/brands';
 import { isWithinOneEdit } from '@/utils/catalog/search/is-within-one-edit';
 import { normalizeSearchText } from '@/utils/catalog/search/normalize-search-text';
+import { isStopWord } from '@/utils/catalog/search/tokenize-query';
 
 interface BrandExtraction {
   readonly brandIndex: number;
   readonly remainingTokens: readonly string[];
 }
 
-/** What people type besides the display name, normalized and without spaces. */
+/** Alternatives to the display name, normalized and without spaces. */
 const BRAND_ALIASES: Partial<Record<string, readonly string[]>> = {
   'Sherwin-Williams': ['sherwin', 'sw'],
   'Benjamin Moore': ['benmoore', 'benjamin', 'moore', 'bm'],
@@ -19,8 +20,6 @@ const BRAND_ALIASES: Partial<Record<string, readonly string[]>> = {
   'Hallman Lindsay': ['hallman', 'hl'],
 } satisfies Partial<Record<Brand, readonly string[]>>;
 
-/** Words that accompany a brand, as in "Naval by Sherwin-Williams paint". */
-const STOP_WORDS = ['by', 'from', 'paint', 'paints', 'color', 'colour'];
 const MAX_BRAND_TOKEN_COUNT = 3;
 const MIN_PREFIX_LENGTH = 3;
 const MIN_TYPO_LENGTH = 7;
@@ -46,7 +45,7 @@ export function extractBrand(
       const otherTokens = [...tokens.slice(0, start), ...tokens.slice(end)];
       return {
         brandIndex,
-        remainingTokens: otherTokens.filter((token) => !STOP_WORDS.includes(token)),
+        remainingTokens: otherTokens.filter((token) => !isStopWord(token)),
       };
     }
   }

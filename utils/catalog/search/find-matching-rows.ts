@@ -31,9 +31,11 @@ function createRowMatcher(
   { codeTokens, nameTokens }: Interpretation,
   { createMatcher }: SearchPass,
 ): RowMatcher {
-  const codeMatcher = codeTokens.length > 0 ? createCodeMatcher(paints, codeTokens) : undefined;
+  const hasCode = codeTokens.length > 0;
+  const codeMatcher = hasCode ? createCodeMatcher(paints, codeTokens) : undefined;
   if (codeMatcher === EMPTY_MATCHER) return EMPTY_MATCHER;
-  const nameMatcher = nameTokens.length > 0 ? createMatcher?.(paints, nameTokens) : undefined;
+  const nameMatcher =
+    nameTokens.length > 0 ? createMatcher?.(paints, nameTokens, hasCode) : undefined;
   if (!nameMatcher) return codeMatcher ?? createBrandOnlyMatcher(paints);
   if (!codeMatcher) return nameMatcher;
   return {

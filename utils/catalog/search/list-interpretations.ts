@@ -29,7 +29,7 @@ export function listInterpretations(
   );
 }
 
-/** A code is the whole query, or it precedes or follows the name and holds all the digits. */
+/** A code is the whole query, or it has a number and precedes or follows a name that has a word. */
 function listCodeSplits(tokens: readonly string[], brandIndex: number | null): Interpretation[] {
   const splits: Interpretation[] = [];
   for (let count = 1; count <= Math.min(tokens.length, MAX_CODE_TOKEN_COUNT); count++) {
@@ -51,5 +51,5 @@ function listCodeSplits(tokens: readonly string[], brandIndex: number | null): I
 function hasPlausibleCode({ codeTokens, nameTokens }: Interpretation): boolean {
   const code = codeTokens.join('');
   if (LONG_WORD_PATTERN.test(code) || SINGLE_LETTER_PATTERN.test(code)) return false;
-  return nameTokens.length === 0 || (codeTokens.some(isNumeric) && !nameTokens.some(isNumeric));
+  return nameTokens.length === 0 || (codeTokens.some(isNumeric) && !nameTokens.every(isNumeric));
 }

@@ -1,8 +1,6 @@
 import type { PaintColumns } from '@/types/catalog.types';
+import { createApproximateMatcher } from '@/utils/catalog/search/create-approximate-matcher';
 import { createNameMatcher } from '@/utils/catalog/search/create-name-matcher';
-import { createTypoMatcher } from '@/utils/catalog/search/create-typo-matcher';
-import { getNameIndex } from '@/utils/catalog/search/get-name-index';
-import { findRowsContainingAny } from '@/utils/catalog/search/line-index';
 import type { Interpretation } from '@/utils/catalog/search/list-interpretations';
 import { MATCH_RANK, type RowMatcher } from '@/utils/catalog/search/match-rank';
 import { isNumeric } from '@/utils/catalog/search/tokenize-query';
@@ -10,7 +8,11 @@ import { isNumeric } from '@/utils/catalog/search/tokenize-query';
 export interface SearchPass {
   readonly isApplicable: (interpretation: Interpretation) => boolean;
   /** Defines how the name tokens must match. Without it, the pass ignores them. */
-  readonly createMatcher?: (paints: PaintColumns, nameTokens: readonly string[]) => RowMatcher;
+  readonly createMatcher?: (
+    paints: PaintColumns,
+    nameTokens: readonly string[],
+    hasCode: boolean,
+  ) => RowMatcher;
   readonly maxRank?: number;
 }
 
@@ -19,9 +21,6 @@ const TYPO_CONTEXT_PATTERN = /[a-z]{3}.|.[a-z]{3}/;
 
 /** Shorter codes exist in most brands, and a shorter word may be the prefix of a mistyped code. */
 const MIN_DISTINCTIVE_LENGTH = 4;
-
-/** A first word that more paints share ("Blue") does not identify one. */
-const MAX_FIRST_WORD_ROW_COUNT = 5;
 
 export const STRICT_PASS: SearchPass = {
   isApplicable: () => true,
@@ -39,20 +38,6 @@ export const SEARCH_PASSES: readonly SearchPass[] = [
   { isApplicable: hasDistinctiveCodeAndWord, maxRank: MATCH_RANK.codeNumber },
 ];
 
-/** Matches typos, and "Manchester Tan" to a paint whose name is truncated to "Manchester". */
-function createApproximateMatcher(paints: PaintColumns, nameTokens: readonly string[]): RowMatcher {
-  const typoMatcher = createTypoMatcher(paints, nameTokens);
-  const firstWordRows = findRowsContainingAny(getNameIndex(paints), [
-    `\n ${nameTokens[0]} `,
-  ]).filter((rowIndex) => paints.fullNameFlags[rowIndex] === 0);
-  if (firstWordRows.length > MAX_FIRST_WORD_ROW_COUNT) return typoMatcher;
-  return {
-    listCandidateRows: () => [...firstWordRows, ...typoMatcher.listCandidateRows()],
-    rankRow: (rowIndex) =>
-      firstWordRows.includes(rowIndex) ? MATCH_RANK.leadingWords : typoMatcher.rankRow(rowIndex),
-  };
-}
-
 function isTypoAllowed({ nameTokens }: Interpretation): boolean {
   // A code with one wrong character is another paint, never a suggestion.
   return !nameTokens.some(isNumeric) && TYPO_CONTEXT_PATTERN.test(nameTokens.join(' '));
@@ -61,6 +46,8 @@ function isTypoAllowed({ nameTokens }: Interpretation): boolean {
 function hasDistinctiveCodeAndWord({ codeTokens, nameTokens }: Interpretation): boolean {
   return (
     codeTokens.join('').length >= MIN_DISTINCTIVE_LENGTH &&
+    // An ignored number could be the rest of a mistyped code.
+    !nameTokens.some(isNumeric) &&
     nameTokens.some((token) => token.length >= MIN_DISTINCTIVE_LENGTH)
   );
 }

@@ -1,5 +1,8 @@
 import { normalizeSearchText } from '@/utils/catalog/search/normalize-search-text';
 
+/** Words that accompany a name or a brand, as in "Naval by Sherwin-Williams paint". */
+const STOP_WORDS = ['by', 'from', 'paint', 'paints', 'color', 'colour'];
+
 /** Splits into runs of `[a-z]` and runs of digits, which are safe to embed in a pattern. */
 export function tokenizeQuery(query: string): string[] {
   return normalizeSearchText(query).match(/[a-z]+|\d+/g) ?? [];
@@ -7,6 +10,10 @@ export function tokenizeQuery(query: string): string[] {
 
 export function isNumeric(token: string): boolean {
   return /^\d/.test(token);
+}
+
+export function isStopWord(token: string): boolean {
+  return STOP_WORDS.includes(token);
 }
 
 /** The most selective token to look up. `tokens` must not be empty. */
