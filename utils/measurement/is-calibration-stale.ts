@@ -8,6 +8,7 @@ export function isCalibrationStale(
   frames: FrameSet,
   ambientCalibration: AmbientCalibration,
 ): boolean {
-  const surfaceLuminance = readAmbientSignal(frames).xyz[1];
-  return surfaceLuminance > MAX_SURFACE_TO_CARD_RATIO * ambientCalibration.ambient.xyz[1];
+  const { xyz, isUnderexposed } = readAmbientSignal(frames);
+  // The luminance of an underexposed frame is sensor noise.
+  return !isUnderexposed && xyz[1] > MAX_SURFACE_TO_CARD_RATIO * ambientCalibration.ambient.xyz[1];
 }

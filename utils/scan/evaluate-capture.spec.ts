@@ -1,4 +1,4 @@
-import { createCalibrations, createFrames } from '@/test/create-scene';
+import { createCalibrations, createFrames, overwritePixels } from '@/test/create-scene';
 import { evaluateCapture } from '@/utils/scan/evaluate-capture';
 
 const NO_CALIBRATIONS = { ambientCalibration: null, torchCalibration: null };
@@ -103,4 +103,19 @@ it('accepts an off-white wall without a question', () => {
   );
 
   expect(actual.status).toBe('accepted');
+});
+
+it('does not report sensor noise in a dark room as a light change', () => {
+  const replaceAmbientFrames = ({ auto, torch }, noiseHex) => {
+    const noiseFrame = { ...overwritePixels(auto, () => noiseHex), exposureTimeS: 0.25, iso: 6400 };
+    return { auto: noiseFrame, daylight: noiseFrame, torch };
+  };
+  const calibrations = createCalibrations({ light: 'dim' }, (cardFrames) =>
+    replaceAmbientFrames(cardFrames, '#020202'),
+  );
+  const frames = replaceAmbientFrames(createFrames({ light: 'dim' }), '#030303');
+
+  const actual = evaluateCapture(frames, 'flash', calibrations);
+
+  expect(actual).toMatchObject({ status: 'accepted', reading: { isCalibrated: true } });
 });
