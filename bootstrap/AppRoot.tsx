@@ -26,7 +26,7 @@ function RenderFailure({ resetErrorBoundary }: FallbackProps): ReactNode {
 }
 
 export function AppRoot({ services }: { readonly services: Services }): ReactNode {
-  const { status, retry } = useStartup(services.storage);
+  const { status, retryHydration } = useStartup(services.storage);
   // After a render error the router restarts at Scan, not at the link that may have caused it.
   const [restartPath, setRestartPath] = useState<string>();
 
@@ -36,7 +36,7 @@ export function AppRoot({ services }: { readonly services: Services }): ReactNod
       <FailureScreen
         title="We couldn’t open your saved work"
         message="Nothing was changed or deleted. If this keeps happening, restart your phone."
-        action={{ label: 'Try again', onPress: retry }}
+        action={{ label: 'Try again', onPress: retryHydration }}
       />
     );
   }

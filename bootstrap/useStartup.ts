@@ -18,7 +18,7 @@ const FONT_SOURCES = {
 
 interface Startup {
   readonly status: 'loading' | 'ready' | 'failed';
-  readonly retry: () => void;
+  readonly retryHydration: () => void;
 }
 
 /** Loads the fonts and the stores behind the splash screen. */
@@ -39,5 +39,5 @@ export function useStartup(storage: KeyValueStorage): Startup {
     if (status !== 'loading') hideSplashScreen();
   }, [status]);
 
-  return { status, retry: () => setStoreStatus('loading') };
+  return { status, retryHydration: () => setStoreStatus('loading') };
 }

@@ -20,7 +20,7 @@ export const COLORS = {
   swatchEdge: 'rgba(24, 24, 27, 0.14)',
   scrim: 'rgba(12, 12, 14, 0.42)',
   overlay: 'rgba(24, 24, 27, 0.72)',
-  glassWash: 'rgba(255, 255, 255, 0.92)',
+  glassOverlay: 'rgba(255, 255, 255, 0.92)',
   onDarkFill: 'rgba(255, 255, 255, 0.16)',
   onDarkEdge: 'rgba(255, 255, 255, 0.28)',
 } as const;

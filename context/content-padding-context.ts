@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** The padding that a screen's frame asks of its scrolling body, in points. */
+/** The padding that a screen's frame sets for its scrolling body, in points. */
 export const ContentPaddingContext = createContext({ paddingTop: 0, paddingBottom: 0 });

@@ -1,4 +1,4 @@
 import { create } from 'zustand';
 
-/** The height of the front screen's footer, or 0 if it has none. */
+/** The height of the focused screen's footer, or 0 if it has none. */
 export const useFooterStore = create(() => ({ heightPt: 0 }));

@@ -1,5 +1,6 @@
 import type { ZodType } from 'zod';
 import type { KeyValueStorage, StorageEntry } from '@/types/device.types';
+import { splitIntoChunks } from '@/utils/records/split-into-chunks';
 
 /** Stored with each row. A change to a stored shape raises it and migrates in `decodeRow`. */
 const FORMAT_VERSION = 1;
@@ -11,7 +12,7 @@ export interface Table<Row> {
   deleteRows(ids: readonly string[]): Promise<void>;
 }
 
-export interface OpenedTable<Row> {
+interface OpenedTable<Row> {
   readonly table: Table<Row>;
   readonly rows: Row[];
   readonly unreadableCount: number;
@@ -32,8 +33,8 @@ export async function openTable<Row>(
   const rows: Row[] = [];
   const unreadableTextByKey = new Map<string, string>();
 
-  for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
-    for (const [key, value] of await storage.multiGet(keys.slice(start, start + READ_BATCH_SIZE))) {
+  for (const batchKeys of splitIntoChunks(keys, READ_BATCH_SIZE)) {
+    for (const [key, value] of await storage.multiGet(batchKeys)) {
       const text = value ?? '';
       try {
         rows.push(decodeRow(text, schema));

@@ -9,7 +9,7 @@ export interface AmbientCalibration {
   readonly torch: TorchSignal | null;
 }
 
-/** The CIE 1931 chromaticity of this phone's torch as its camera records it. JSON-serialisable. */
+/** The CIE 1931 chromaticity of this phone's torch as its camera records it. JSON-serializable. */
 export interface TorchCalibration {
   readonly x: number;
   readonly y: number;
@@ -53,7 +53,7 @@ export interface LightCheck extends LightMetrics {
   readonly allowsAmbientEstimate: boolean;
 }
 
-export interface ColorMeasurement {
+interface ColorMeasurement {
   readonly status: 'measured';
   readonly lab: Lab;
   /** False when no card was the reference, which makes the result a rough match. */

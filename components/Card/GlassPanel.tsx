@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { COLORS } from '@/constants/design';
 
-/** Liquid Glass on iOS 26 and later. Elsewhere a white wash, over a blur where the platform has one. */
+/** Liquid Glass on iOS 26 and later. Elsewhere a white overlay, on a blur where the platform has one. */
 export function GlassPanel({ style, children, ...viewProps }: ViewProps): ReactNode {
   if (isLiquidGlassAvailable()) {
     return (
@@ -16,7 +16,7 @@ export function GlassPanel({ style, children, ...viewProps }: ViewProps): ReactN
   return (
     <View style={[styles.clip, style]} {...viewProps}>
       <BlurView intensity={60} tint="light" style={StyleSheet.absoluteFill} />
-      <View style={[StyleSheet.absoluteFill, styles.wash]} />
+      <View style={[StyleSheet.absoluteFill, styles.overlay]} />
       {children}
     </View>
   );
@@ -24,5 +24,5 @@ export function GlassPanel({ style, children, ...viewProps }: ViewProps): ReactN
 
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden' },
-  wash: { backgroundColor: COLORS.glassWash },
+  overlay: { backgroundColor: COLORS.glassOverlay },
 });

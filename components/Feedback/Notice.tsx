@@ -9,7 +9,7 @@ export interface NoticeProps {
   readonly message: string;
   readonly title?: string;
   readonly icon?: IconName;
-  /** Draws a tinted box. Without it the notice is a quiet footnote. */
+  /** Draws a tinted box. Without it the notice is secondary text with no background. */
   readonly tone?: Tone;
   readonly action?: TextButtonProps;
 }

@@ -51,7 +51,7 @@ function handleTouchStart(): boolean {
   return false;
 }
 
-/** Draws toasts above `children`. A touch on `children` hides a success toast and still lands. */
+/** Draws toasts above `children`. A touch on `children` hides a success toast and still propagates. */
 export function ToastHost({ children }: PropsWithChildren): ReactNode {
   const insets = useSafeAreaInsets();
   const { clearance } = useTabBarLayout();

@@ -12,7 +12,7 @@ interface DetailScreenProps extends PropsWithChildren {
   readonly title: string;
   /** One `CircleButton`, opposite Back. */
   readonly action?: ReactNode;
-  /** The screen's main buttons, pinned above the home bar. */
+  /** The screen's main buttons, pinned above the bottom safe area inset. */
   readonly footer?: ReactNode;
   /** Keeps the footer above the keyboard. */
   readonly isFooterSticky?: boolean;

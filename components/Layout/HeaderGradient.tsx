@@ -4,7 +4,7 @@ import type { ViewProps } from 'react-native';
 import { LightStatusBar } from '@/components/Layout/LightStatusBar';
 import { HEADER_GRADIENT } from '@/constants/design';
 
-/** The teal ground at the top of a screen, with a status bar that is legible on it. */
+/** The teal background at the top of a screen, with a status bar that is legible on it. */
 export function HeaderGradient({ children, ...viewProps }: ViewProps): ReactNode {
   return (
     <LinearGradient

@@ -11,7 +11,7 @@ interface ScreenFooterProps extends PropsWithChildren {
   readonly isSticky: boolean;
 }
 
-/** Pinned above the home bar. It publishes its height, so that a toast stays clear of it. */
+/** Pinned above the bottom inset. It publishes its height, so that a toast does not overlap it. */
 export function ScreenFooter({ isSticky, children }: ScreenFooterProps): ReactNode {
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
   const isFocused = useIsFocused();

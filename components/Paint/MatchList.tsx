@@ -12,7 +12,7 @@ import { describeDeltaE, formatDeltaE } from '@/utils/color/describe-delta-e';
 interface MatchListProps {
   /** Nearest first. */
   readonly matches: readonly ColorMatch[];
-  /** The scan that was matched, whose label follows the paint to the order form. */
+  /** Passed on as a route parameter, so that the order form can show the badges of the scan. */
   readonly scanId?: string;
 }
 

@@ -26,7 +26,7 @@ interface CameraUnavailableProps {
   readonly onResolve: () => void;
 }
 
-/** The Scan tab without a usable camera. Paint search and recent scans stay within reach. */
+/** The Scan tab without a usable camera. It links to paint search and recent scans. */
 export function CameraUnavailable({ reason, onResolve }: CameraUnavailableProps): ReactNode {
   const { title, message, actionLabel } = TEXT_BY_REASON[reason];
   const resolveAction = { label: actionLabel, onPress: onResolve };

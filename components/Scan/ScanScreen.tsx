@@ -8,7 +8,7 @@ import { suspendScanSession, useScanSessionStore } from '@/store/scan-session-st
 
 export function ScanScreen(): ReactNode {
   const { permission, requestAccess } = useCameraPermission();
-  const { isInFront } = useScanLifecycle();
+  const { isActive } = useScanLifecycle();
   const cameraStatus = useScanSessionStore((session) => session.cameraStatus);
   const lacksPermission = permission === 'undetermined' || permission === 'denied';
   useCatalogWarmUp(lacksPermission || cameraStatus !== 'starting');
@@ -21,5 +21,5 @@ export function ScanScreen(): ReactNode {
       <CameraUnavailable reason={cameraStatus} onResolve={() => suspendScanSession('starting')} />
     );
   }
-  return <Viewfinder isCameraOn={isInFront && permission === 'granted'} />;
+  return <Viewfinder isCameraOn={isActive && permission === 'granted'} />;
 }

@@ -22,7 +22,7 @@ export function SearchResults({
   onClear,
 }: SearchResultsProps): ReactNode {
   const colors = searchColors(useCatalog(), query);
-  // As the header, the empty state keeps to the top of the list, clear of the keyboard.
+  // As the header, the empty state renders at the top of the list, above the keyboard.
   const emptyState = (
     <EmptyState
       icon="search"

@@ -50,13 +50,13 @@ export function FormSheet<Values extends FieldValues, Output>({
   const { isRunning, runAction } = useAction();
   const confirmDiscard = useConfirmDiscard();
 
-  const save = async (output: Output): Promise<void> => {
+  const saveOutput = async (output: Output): Promise<void> => {
     if (await runAction(() => onSubmit(output), { successMessage })) onClose();
   };
 
-  const submit = (): Promise<unknown> =>
+  const submitForm = (): Promise<unknown> =>
     form.handleSubmit((output) =>
-      guardSubmit ? guardSubmit(output, () => save(output)) : save(output),
+      guardSubmit ? guardSubmit(output, () => saveOutput(output)) : saveOutput(output),
     )();
 
   const requestClose = async (): Promise<void> => {
@@ -65,8 +65,8 @@ export function FormSheet<Values extends FieldValues, Output>({
 
   return (
     <Sheet title={title} onClose={requestClose}>
-      {children(form, submit)}
-      <Button label={submitLabel} isLoading={isRunning} onPress={submit} />
+      {children(form, submitForm)}
+      <Button label={submitLabel} isLoading={isRunning} onPress={submitForm} />
       {footer}
     </Sheet>
   );

@@ -77,7 +77,7 @@ function renderReflectances(scene: SimulatedScene, side: number, light: Light): 
   const paintLab = convertHexToLab(scene.paintHex);
   const paint = convertLabToXyz(paintLab);
   const stripe = convertLabToXyz({ L: paintLab.L > 55 ? 25 : 90, a: 0, b: 0 });
-  const random = createRandom(TEXTURE_SEED);
+  const getRandom = createRandom(TEXTURE_SEED);
   return Array.from({ length: side * side }, (_, index) => {
     const column = index % side;
     const row = Math.floor(index / side);
@@ -89,7 +89,7 @@ function renderReflectances(scene: SimulatedScene, side: number, light: Light): 
       case 'fabric':
         return scaleVector(paint, (row + column) % 2 === 0 ? 1.18 : 0.82);
       case 'plaster':
-        return scaleVector(paint, 0.88 + 0.24 * random());
+        return scaleVector(paint, 0.88 + 0.24 * getRandom());
       case 'scuffed':
         return row < side / 8 && column < side / 2 ? scaleVector(paint, 0.3) : paint;
       case 'patterned':

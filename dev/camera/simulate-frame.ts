@@ -68,10 +68,10 @@ export function simulateFrame(
   const exposure = selectExposure(meanXyz[1]);
   const gain =
     (MIDDLE_GRAY * exposure.exposureTimeS * exposure.iso) / (METER_CONSTANT * F_NUMBER ** 2);
-  const random = createRandom(NOISE_SEEDS[kind]);
+  const getRandom = createRandom(NOISE_SEEDS[kind]);
   const bytes = radiances.flatMap((xyz) =>
     convertXyzToLinearRgb(adaptXyz(xyz, white, D65_WHITE)).map((channel) =>
-      encodeSrgbChannel(channel * gain + NOISE_AMPLITUDE * (random() - 0.5)),
+      encodeSrgbChannel(channel * gain + NOISE_AMPLITUDE * (getRandom() - 0.5)),
     ),
   );
   return { ...exposure, rgb: Uint8Array.from(bytes), toneCurve: 'srgb' };

@@ -37,9 +37,9 @@ function createStorageEntries({
 export function createAppDriver(page: Page) {
   const getButton = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
-  const openDevControls = async (act: () => Promise<unknown>) => {
+  const openDevControls = async (runActions: () => Promise<unknown>) => {
     await page.getByTestId('dev-handle').click();
-    await act();
+    await runActions();
     await getButton('Hide dev controls').click();
   };
 

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak `message` each time that it changes while the screen is in front. */
+/** Announces `message` to screen readers each time that it changes while the screen is focused. */
 export function useAnnouncement(message: string | null): void {
   const isFocused = useIsFocused();
   useEffect(() => {

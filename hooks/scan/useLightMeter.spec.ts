@@ -16,7 +16,7 @@ async function renderMeter() {
   return { camera, ...renderHook(useLightMeter) };
 }
 
-it('takes between one and two samples a second', async () => {
+it('takes a sample every 600 ms', async () => {
   const { camera } = await renderMeter();
 
   await advanceTime(10_000);

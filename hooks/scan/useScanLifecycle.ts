@@ -11,7 +11,7 @@ import {
 const EXPIRY_POLL_INTERVAL_MS = 500;
 
 /** Ends the running capture and the calibration when Scan is left, hidden or idle for too long. */
-export function useScanLifecycle(): { readonly isInFront: boolean } {
+export function useScanLifecycle(): { readonly isActive: boolean } {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const isCalibrated = useScanSessionStore((session) => session.calibration !== null);
@@ -30,5 +30,5 @@ export function useScanLifecycle(): { readonly isInFront: boolean } {
     return () => clearInterval(timer);
   }, [isCalibrated]);
 
-  return { isInFront: isFocused && isForeground };
+  return { isActive: isFocused && isForeground };
 }

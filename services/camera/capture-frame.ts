@@ -12,7 +12,7 @@ const MAX_SETTLE_PICTURE_COUNT = 5;
 
 export class MissingExposureError extends Error {}
 
-/** Takes one frame in `mode`. After a mode change it repeats the picture until the exposure holds. */
+/** Takes one frame in `mode`. After a mode change it repeats the picture until exposure is stable. */
 export async function captureFrame(
   session: CameraSession,
   mode: keyof FrameSet,

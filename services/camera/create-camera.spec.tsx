@@ -145,7 +145,7 @@ describe('a capture', () => {
     });
   });
 
-  it('repeats the torch picture until the exposure holds', async () => {
+  it('repeats the torch picture until the exposure is stable', async () => {
     const torchIsos = [800, 300, 102, 100];
     phone.getExif = (mode) => ({
       ...ANDROID_EXIF,

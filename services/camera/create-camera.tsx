@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { CameraPreview } from '@/services/camera/camera-preview';
+import { CameraPreview } from '@/services/camera/CameraPreview';
 import { captureFrame, MissingExposureError } from '@/services/camera/capture-frame';
 import { createPermissionControls } from '@/services/camera/create-permission-controls';
 import type { CameraSession } from '@/services/camera/open-camera-session';

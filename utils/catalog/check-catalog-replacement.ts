@@ -1,7 +1,7 @@
 import type { Catalog } from '@/types/catalog.types';
 import { getRowIndexById } from '@/utils/catalog/get-row-index-by-id';
 
-export type CatalogReplacementCheck =
+type CatalogReplacementCheck =
   | { readonly status: 'accepted' }
   | { readonly status: 'not-newer' }
   | { readonly status: 'missing-ids'; readonly missingIds: readonly string[] };

@@ -14,7 +14,7 @@ const LIGHTNESS_TOLERANCE = 1e-12;
 type RejectionReason =
   'oversized' | 'malformed' | 'unsupported-version' | 'unsorted' | 'duplicate-ids';
 
-export type CatalogParseResult =
+type CatalogParseResult =
   | { readonly status: 'parsed'; readonly catalog: Catalog }
   | { readonly status: 'invalid'; readonly reason: RejectionReason };
 

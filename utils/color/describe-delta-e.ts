@@ -2,7 +2,7 @@ export function formatDeltaE(deltaE: number): string {
   return `ΔE ${deltaE.toFixed(1)}`;
 }
 
-/** Follows the value as `formatDeltaE` rounds it, so that the words and the figure agree. */
+/** Follows the value as `formatDeltaE` rounds it, so that the label and the number agree. */
 export function describeDeltaE(deltaE: number): string {
   const displayedDeltaE = Number(deltaE.toFixed(1));
   if (displayedDeltaE < 1) return 'Nearly identical';

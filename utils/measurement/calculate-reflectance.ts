@@ -9,7 +9,7 @@ const MAX_REFLECTANCE = 0.94;
 const WHITE_REFLECTANCE = 0.8;
 /** At 1 the peak channel would stay as light as white, but real pigments absorb in it too. */
 const SATURATION_EXPONENT = 1.5;
-/** In log space. The illuminance is a guess, so an extreme value is partly the light's doing. */
+/** In log space. The illuminance is assumed, so an extreme reflectance is partly its error. */
 const PRIOR_WEIGHT = 0.4;
 /** The prior, as a share of the lightest paint of the same chromaticity. */
 const PRIOR_SHARE = 0.8;
@@ -24,7 +24,7 @@ export function calculateReflectance(surfaceRadiance: Xyz, cardRadiance: Xyz, ca
 }
 
 /**
- * A guess at the surface's color under D65, from a white-balanced radiance and no card. Paint gets
+ * Estimates the surface's color under D65, from a white-balanced radiance and no card. Paint gets
  * its saturation by absorbing light, so the chromaticity bounds the lightness in any illuminance.
  */
 export function estimateReflectance(surfaceRadiance: Xyz, assumedLux: number): Xyz {

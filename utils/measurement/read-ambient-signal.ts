@@ -21,7 +21,7 @@ import { addVectors, scaleVector } from '@/utils/measurement/vector-math';
 /** The second brightest of 16 cells, since the brightest may hold a glint. */
 const PEAK_PERCENTILE = 14 / 15;
 
-/** Summarises the `auto` and `daylight` frames. */
+/** Summarizes the `auto` and `daylight` frames. */
 export function readAmbientSignal({ auto, daylight }: FrameSet): AmbientSignal {
   const autoGrid = replaceOutliers(convertFrameToRadiance(auto));
   const daylightGrid = replaceOutliers(convertFrameToRadiance(daylight));

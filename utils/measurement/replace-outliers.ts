@@ -5,7 +5,7 @@ import { averageVectors } from '@/utils/measurement/vector-math';
 
 /** In median deviations; about three standard deviations of a Gaussian texture. */
 const OUTLIER_DEVIATION_FACTOR = 4.5;
-/** As a share of the median pixel, so that quantisation steps on a smooth wall are not outliers. */
+/** As a share of the median pixel, so that quantization steps on a smooth wall are not outliers. */
 const MIN_OUTLIER_DEVIATION = 0.08;
 
 /** Replaces the pixels of a scuff or a glint with the mean of the others. */

@@ -7,7 +7,7 @@ export const idSchema = z.string().regex(/^[\w-]{1,80}$/);
 
 export const timestampSchema = z.iso.datetime();
 
-/** A name that the user may leave empty. Whitespace is collapsed, and an emoji counts once. */
+/** A name that the user may leave empty. Whitespace is collapsed, and length is in code points. */
 export const optionalNameSchema = z
   .string()
   .overwrite((text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim())

@@ -8,7 +8,7 @@ interface ReadingQuality {
   readonly explanation: string;
 }
 
-/** How far the reading can be trusted. ΔE cannot say: some paint is near even a wrong reading. */
+/** Rates the reliability of `scan`. ΔE does not measure it: some paint is near even a wrong reading. */
 export function describeReadingQuality(scan: Scan): ReadingQuality {
   const { method, lightState, isCalibrated } = scan;
   if (!isCalibrated) {
