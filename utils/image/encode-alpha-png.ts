@@ -1,11 +1,12 @@
 import { fromByteArray } from 'base64-js';
+import { Deflate } from 'pako';
 import type { Size } from '@/types/image.types';
-import { deflateRuns } from '@/utils/image/deflate-runs';
 import { processChunks } from '@/utils/time/run-in-slices';
 
 const PNG_SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const BIT_DEPTH = 8;
 const INDEXED_COLOR_TYPE = 3;
+const ZLIB_RUN_LENGTH_STRATEGY = 3;
 const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
   let crc = byte;
   for (let bit = 0; bit < 8; bit++) crc = crc & 1 ? 0xedb88320 ^ (crc >>> 1) : crc >>> 1;
@@ -28,6 +29,10 @@ export async function encodeAlphaPng(
       row * (width + 1) + 1,
     );
   }
+  const deflate = new Deflate({ strategy: ZLIB_RUN_LENGTH_STRATEGY });
+  await processChunks(scanlines.length, (start, end) => {
+    deflate.push(scanlines.subarray(start, end), end === scanlines.length);
+  });
 
   const header = Uint8Array.of(
     ...encodeUint32(width),
@@ -46,7 +51,7 @@ export async function encodeAlphaPng(
       'tRNS',
       Uint8Array.from({ length: 256 }, (_, index) => index),
     ),
-    await createChunk('IDAT', await deflateRuns(scanlines)),
+    await createChunk('IDAT', deflate.result as Uint8Array),
     await createChunk('IEND', new Uint8Array()),
   ]);
 
