@@ -44,6 +44,6 @@ export const WORDS_BY_OPERATOR: Readonly<Record<MoodOperator, string>> = {
   conjunction: 'and tooand',
   // Unlike an unknown word, these do not end a negation: "don't want it to feel cold".
   filler:
-    'a an the any anything so that much many more of to it be feel look want like love fan into shade',
+    'a an the any anything so that much many more of to it be feel look want like love fan into shade boring ugly',
   'accent-suffix': 'accent detail trim door sofa couch rug floor furniture hardware tile',
 };

@@ -4,6 +4,9 @@ describe('parseMoodQuery', () => {
   it.each([
     'no yellow',
     'without yellows',
+    'no red/yellow',
+    'yellow-free',
+    'no boring yellow',
     'I don’t like yellow',
     'anything but yellow',
     'no bright yellow',

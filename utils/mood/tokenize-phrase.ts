@@ -23,7 +23,8 @@ const TOKEN_BY_KEYWORD = new Map(KEYWORD_ENTRIES);
 
 /** Maps `phrase` to keyword tokens, preferring the keyword that spans the most words. */
 export function tokenizePhrase(phrase: string): MoodToken[] {
-  const words = normalizeSearchText(phrase.slice(0, MAX_PHRASE_LENGTH)).match(/\S+/g) ?? [];
+  const text = expandShorthand(phrase.slice(0, MAX_PHRASE_LENGTH));
+  const words = normalizeSearchText(text).match(/\S+/g) ?? [];
   const spellings = listSpellings(words);
   const tokens: MoodToken[] = [];
   for (let index = 0; index < words.length;) {
@@ -34,6 +35,11 @@ export function tokenizePhrase(phrase: string): MoodToken[] {
     index += wordCount;
   }
   return tokens;
+}
+
+/** Spells out "red/yellow" and "yellow-free", whose punctuation normalization would drop. */
+function expandShorthand(phrase: string): string {
+  return phrase.replace(/\//g, ' or ').replace(/(\w+)-free\b/gi, 'no $1');
 }
 
 /** Reads one token from the start of `spellings`, which hold the same words in each spelling. */
