@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 /** A directory may import only from the rows below its own. */
 const LAYERS = [
@@ -43,6 +43,13 @@ module.exports = defineConfig([
       'import/default': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       'no-nested-ternary': 'error',
     },
     settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },

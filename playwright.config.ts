@@ -4,6 +4,7 @@ import which from 'which';
 /** Set it to test a preview that is already running; otherwise the run exports and serves one. */
 const runningPreviewUrl = process.env.PREVIEW_URL;
 const baseURL = runningPreviewUrl ?? 'http://127.0.0.1:8082';
+const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium');
 
 export default defineConfig({
   fullyParallel: true,
@@ -19,7 +20,7 @@ export default defineConfig({
     timezoneId: 'America/Los_Angeles',
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath },
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.e2e.ts' },
@@ -29,6 +30,14 @@ export default defineConfig({
       testDir: 'e2e/screens',
       testMatch: '*.screens.ts',
       use: { viewport: { width: 320, height: 568 } },
+    },
+    {
+      name: 'timings',
+      testDir: 'e2e/timings',
+      testMatch: '*.timings.ts',
+      timeout: 600_000,
+      workers: 1,
+      use: { launchOptions: { executablePath, args: ['--js-flags=--jitless'] } },
     },
   ],
   webServer: runningPreviewUrl

@@ -1,3 +1,7 @@
+import { createApiClient } from '@/services/create-api-client';
+import { createPhotos } from '@/services/create-photos';
+import { readDeviceInfo } from '@/services/read-device-info';
+import type { Services } from '@/types/services.types';
 import { fakeBilling } from '@/dev/fakeBilling';
 import { fakeCalendar } from '@/dev/fakeCalendar';
 import { fakeCamera } from '@/dev/fakeCamera';
@@ -13,10 +17,6 @@ import { fakePrinter } from '@/dev/fakePrinter';
 import { fakeSharing } from '@/dev/fakeSharing';
 import { fakeStorage } from '@/dev/fakeStorage';
 import { fakeWallAr } from '@/dev/fakeWallAr';
-import { createApiClient } from '@/services/create-api-client';
-import { createPhotos } from '@/services/create-photos';
-import { readDeviceInfo } from '@/services/read-device-info';
-import type { Services } from '@/types/services.types';
 
 /** The services of the browser preview: a stand-in for each one that needs a phone. */
 export function createPreviewServices(apiUrl: string): Services {

@@ -1,13 +1,3 @@
-import { Mutex } from 'async-mutex';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import { create } from 'zustand';
-import { resolveScene, useCameraSettings } from '@/dev/camera/camera-settings';
-import {
-  simulateFrame,
-  simulateMeterSample,
-  type SimulatedScene,
-} from '@/dev/camera/simulate-frame';
-import { SimulatedWall } from '@/dev/camera/SimulatedWall';
 import { useScanSessionStore } from '@/store/scan-session-store';
 import type {
   Camera,
@@ -18,6 +8,16 @@ import type {
   MeterResult,
 } from '@/types/camera.types';
 import { waitMilliseconds } from '@/utils/time/wait-milliseconds';
+import { Mutex } from 'async-mutex';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { create } from 'zustand';
+import { resolveScene, useCameraSettings } from '@/dev/camera/camera-settings';
+import {
+  simulateFrame,
+  simulateMeterSample,
+  type SimulatedScene,
+} from '@/dev/camera/simulate-frame';
+import { SimulatedWall } from '@/dev/camera/SimulatedWall';
 
 const METER_DURATION_MS = 80;
 const AMBIENT_DURATION_MS = 400;

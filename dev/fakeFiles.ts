@@ -1,5 +1,5 @@
-import { fakeStorage } from '@/dev/fakeStorage';
 import type { Files } from '@/types/device.types';
+import { fakeStorage } from '@/dev/fakeStorage';
 
 const KEY_PREFIX = 'dev/file/';
 

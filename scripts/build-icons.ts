@@ -1,5 +1,5 @@
-import sharp from 'sharp';
 import { HEADER_GRADIENT } from '@/constants/design';
+import sharp from 'sharp';
 
 const CHIPS = [
   { hex: '#AC6B53', angleDegrees: -38 },

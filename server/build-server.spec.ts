@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { submitCard } from '@/dev/fakeStripeApi';
 import {
   CONTACT,
@@ -8,6 +7,7 @@ import {
   sendRequest,
 } from '@/test/server/order-requests';
 import { setUpTestContext } from '@/test/server/set-up-test-context';
+import { sql } from 'kysely';
 
 const context = setUpTestContext();
 

@@ -5,7 +5,7 @@ import { createApiClient } from '@/services/create-api-client';
 import { createBilling } from '@/services/create-billing';
 import { createNotifications } from '@/services/create-notifications';
 import { createPhotos } from '@/services/create-photos';
-import { DatePicker } from '@/services/date-picker';
+import { DatePicker } from '@/services/DatePicker';
 import { deleteTemporaryFile } from '@/services/delete-temporary-file';
 import { depthScanner } from '@/services/depth-scanner';
 import { dialogs } from '@/services/dialogs';

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/Button/Button';
@@ -14,6 +15,7 @@ interface FailureScreenProps {
 export function FailureScreen({ title, message, action }: FailureScreenProps): ReactNode {
   return (
     <View style={styles.screen}>
+      <StatusBar style="dark" />
       <EmptyState icon="alert" tone="warning" title={title} message={message}>
         <Button {...action} />
       </EmptyState>

@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/Text/AppText';
 import { COLORS, SPACING } from '@/constants/design';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export function LoadingState({ message }: { readonly message: string }): ReactNode {
+  useAnnouncement(message);
   return (
     <View style={styles.state}>
       <ActivityIndicator aria-hidden size="large" color={COLORS.accent} />
-      <AppText aria-live="polite" color={COLORS.textSecondary} isCentered>
+      <AppText color={COLORS.textSecondary} isCentered>
         {message}
       </AppText>
     </View>

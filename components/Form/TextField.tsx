@@ -2,6 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { AppText } from '@/components/Text/AppText';
 import { COLORS, FONTS, MAX_FONT_SCALES, RADII, SPACING } from '@/constants/design';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export interface InputProps extends TextInputProps {
   readonly ref?: Ref<TextInput>;
@@ -29,6 +30,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(errorMessage ?? null);
   const message = errorMessage ?? hint;
   return (
     <View style={styles.field}>

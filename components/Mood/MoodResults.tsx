@@ -9,7 +9,7 @@ import { MoodChips } from '@/components/Mood/MoodChips';
 import { MoodExamples } from '@/components/Mood/MoodExamples';
 import { RoomPaletteCard } from '@/components/Mood/RoomPaletteCard';
 import { SwatchNotice } from '@/components/Paint/SwatchNotice';
-import { useAnnouncement } from '@/hooks/scan/useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useCatalog } from '@/hooks/useCatalog';
 import { searchMoodPalettes } from '@/utils/palettes/search-mood-palettes';
 

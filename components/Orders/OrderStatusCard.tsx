@@ -11,7 +11,7 @@ import { AppText } from '@/components/Text/AppText';
 import { COLORS, RADII, SPACING } from '@/constants/design';
 import { openColorScreen } from '@/hooks/open-color-screen';
 import { useOrderedPaint } from '@/hooks/orders/useOrderedPaint';
-import { useAnnouncement } from '@/hooks/scan/useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { SampleOrder } from '@/types/order.types';
 import { formatPrice } from '@/utils/orders/format-price';
 import { getOrderStage } from '@/utils/orders/order-stage';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Notice, type NoticeProps } from '@/components/Feedback/Notice';
-import { useAnnouncement } from '@/hooks/scan/useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { PaymentProblem } from '@/utils/orders/get-payment-problem';
 
 const NOTICES: Record<PaymentProblem, NoticeProps> = {

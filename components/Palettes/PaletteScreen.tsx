@@ -8,7 +8,7 @@ import { PaletteNameSheet } from '@/components/Palettes/PaletteNameSheet';
 import { ProjectPickerSheet } from '@/components/Projects/ProjectPickerSheet';
 import { MenuSheet } from '@/components/Sheet/MenuSheet';
 import { usePaletteEditor } from '@/hooks/palettes/usePaletteEditor';
-import { useRetainedRecord } from '@/hooks/palettes/useRetainedRecord';
+import { useRetainedRecord } from '@/hooks/useRetainedRecord';
 import { paletteStore } from '@/store/palette-store';
 import type { Palette } from '@/types/palette.types';
 

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button/Button';
 import { Notice, type NoticeProps } from '@/components/Feedback/Notice';
 import { AppText } from '@/components/Text/AppText';
 import { COLORS, SPACING } from '@/constants/design';
-import { useAnnouncement } from '@/hooks/scan/useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Product, PurchaseResult } from '@/types/billing.types';
 import { describeOffer } from '@/utils/billing/describe-offer';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/Feedback/Notice';
 import type { PhotoFailure } from '@/hooks/palettes/useAnalyzedPhoto';
-import { useAnnouncement } from '@/hooks/scan/useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useServices } from '@/hooks/useServices';
 
 const FAILURE_TEXTS: Record<PhotoFailure, { title: string; message: string }> = {

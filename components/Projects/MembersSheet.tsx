@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Button, type ButtonProps } from '@/components/Button/Button';
 import { ButtonRow } from '@/components/Button/ButtonRow';
 import { ListRow } from '@/components/List/ListRow';
-import { OptionRow } from '@/components/Palettes/OptionRow';
+import { OptionRow } from '@/components/List/OptionRow';
 import { PaletteThumbnail } from '@/components/Palettes/PaletteThumbnail';
 import { SearchableRows } from '@/components/Projects/SearchableRows';
 import { Sheet } from '@/components/Sheet/Sheet';

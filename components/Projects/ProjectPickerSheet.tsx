@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button/Button';
 import { ListRow } from '@/components/List/ListRow';
-import { OptionRow } from '@/components/Palettes/OptionRow';
+import { OptionRow } from '@/components/List/OptionRow';
 import { ProjectFormSheet } from '@/components/Projects/ProjectFormSheet';
 import { SearchableRows } from '@/components/Projects/SearchableRows';
 import { Sheet } from '@/components/Sheet/Sheet';

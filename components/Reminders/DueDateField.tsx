@@ -6,6 +6,7 @@ import { Button } from '@/components/Button/Button';
 import { SegmentedControl } from '@/components/Form/SegmentedControl';
 import { AppText } from '@/components/Text/AppText';
 import { COLORS, SPACING } from '@/constants/design';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useServices } from '@/hooks/useServices';
 import {
   getDueTimeRange,
@@ -30,6 +31,7 @@ export function DueDateField({ control, now }: DueDateFieldProps): ReactNode {
     field: { value, onChange },
     fieldState: { error },
   } = useController({ control, name: 'dueDate' });
+  useAnnouncement(error?.message ?? null);
   const options = INTERVAL_PRESETS.map(({ label, monthCount }) => ({
     label,
     value: convertToDueDate(addMonths(now, monthCount)),

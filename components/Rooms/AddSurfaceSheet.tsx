@@ -11,6 +11,7 @@ import { AppText } from '@/components/Text/AppText';
 import { COLORS, SPACING } from '@/constants/design';
 import { SURFACE_KINDS, SURFACE_LABELS } from '@/constants/rooms';
 import { useAddSurfaceForm, type AddSurfaceOptions } from '@/hooks/rooms/useAddSurfaceForm';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useUnitSystem } from '@/hooks/useUnitSystem';
 import { describeSurfaceCounts } from '@/utils/rooms/describe-surface-counts';
 import { listSizePresets } from '@/utils/rooms/list-size-presets';
@@ -26,6 +27,8 @@ export function AddSurfaceSheet(props: AddSurfaceOptions): ReactNode {
   const presets = listSizePresets(kind, geometry.walls, unitSystem);
   const title = kind === 'wall' ? `Wall ${geometry.walls.length + 1}` : `New ${kind}`;
   const counts = describeSurfaceCounts(geometry);
+  const progress = counts ? `So far: ${counts}` : 'Measure from corner to corner';
+  useAnnouncement(progress);
 
   const header = (
     <View style={styles.header}>
@@ -33,8 +36,8 @@ export function AddSurfaceSheet(props: AddSurfaceOptions): ReactNode {
         <AppText role="heading" variant="title">
           {title}
         </AppText>
-        <AppText aria-live="polite" variant="caption" color={COLORS.textSecondary}>
-          {counts ? `So far: ${counts}` : 'Measure from corner to corner'}
+        <AppText variant="caption" color={COLORS.textSecondary}>
+          {progress}
         </AppText>
       </View>
       <TextButton label="Done" onPress={addAndClose} />

@@ -7,10 +7,10 @@ import { RoomEditor } from '@/components/Rooms/RoomEditor';
 import { RoomLinks } from '@/components/Rooms/RoomLinks';
 import { RoomMenu } from '@/components/Rooms/RoomMenu';
 import { RoomPaintCard } from '@/components/Rooms/RoomPaintCard';
-import { useRetainedRecord } from '@/hooks/palettes/useRetainedRecord';
 import { usePaint } from '@/hooks/rooms/usePaint';
 import { useAction } from '@/hooks/useAction';
 import { useNavigateBack } from '@/hooks/useNavigateBack';
+import { useRetainedRecord } from '@/hooks/useRetainedRecord';
 import { roomStore } from '@/store/room-store';
 import { editGeometry } from '@/utils/rooms/edit-geometry';
 

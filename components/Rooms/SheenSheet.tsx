@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ListRow } from '@/components/List/ListRow';
+import { OptionRow } from '@/components/List/OptionRow';
 import { RowGroup } from '@/components/List/RowGroup';
-import { OptionRow } from '@/components/Palettes/OptionRow';
 import { Sheet } from '@/components/Sheet/Sheet';
 import { SHEEN_OPTIONS } from '@/constants/sheens';
 import { updateRoom } from '@/hooks/rooms/room-writes';

@@ -4,8 +4,8 @@ import { Icon } from '@/components/Icon/Icon';
 import { LIGHT_LABELS } from '@/components/Scan/light-labels';
 import { OverlayText } from '@/components/Scan/OverlayText';
 import { CARD_SHADOW, COLORS, RADII, SPACING } from '@/constants/design';
-import { useAnnouncement } from '@/hooks/scan/useAnnouncement';
 import { useLightMeter } from '@/hooks/scan/useLightMeter';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useScanSessionStore } from '@/store/scan-session-store';
 
 export function LightChip(): ReactNode {

@@ -4,7 +4,7 @@ import { Icon } from '@/components/Icon/Icon';
 import { overlayStyles } from '@/components/Scan/overlay-styles';
 import { OverlayText } from '@/components/Scan/OverlayText';
 import { COLORS, RADII, SPACING } from '@/constants/design';
-import { useAnnouncement } from '@/hooks/scan/useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 /** With larger text the instruction wraps, and the markers would push the panel over the reticle. */
 const MAX_MARKER_FONT_SCALE = 1.15;

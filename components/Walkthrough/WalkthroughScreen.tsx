@@ -12,8 +12,8 @@ import { LightIllustration } from '@/components/Walkthrough/LightIllustration';
 import { PageDots } from '@/components/Walkthrough/PageDots';
 import { SwatchIllustration } from '@/components/Walkthrough/SwatchIllustration';
 import { COLORS, SPACING } from '@/constants/design';
-import { useAnnouncement } from '@/hooks/scan/useAnnouncement';
 import { useWalkthroughCompletion } from '@/hooks/scan/useWalkthroughCompletion';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 const INTRO_CARDS: readonly WalkthroughCard[] = [
   {

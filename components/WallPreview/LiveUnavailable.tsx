@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/Button/Button';
 import { ButtonRow } from '@/components/Button/ButtonRow';
 import { PreviewIntro } from '@/components/WallPreview/PreviewIntro';
-import { useAnnouncement } from '@/hooks/scan/useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { PaintMaterial } from '@/types/wall-preview.types';
 
 const TEXT_BY_REASON = {

@@ -5,7 +5,7 @@ import { overlayStyles } from '@/components/Scan/overlay-styles';
 import { OverlayPill } from '@/components/Scan/OverlayPill';
 import { OverlayText } from '@/components/Scan/OverlayText';
 import { COLORS, RADII, SPACING } from '@/constants/design';
-import { useAnnouncement } from '@/hooks/scan/useAnnouncement';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { useServices } from '@/hooks/useServices';
 import type { PaintMaterial } from '@/types/wall-preview.types';

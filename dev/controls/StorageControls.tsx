@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
 import { Button } from '@/components/Button/Button';
+import type { ReactNode } from 'react';
 import { ChoiceControl } from '@/dev/controls/ChoiceControl';
 import { ControlSection } from '@/dev/controls/ControlSection';
 import { useDeviceSettings } from '@/dev/device-settings';

@@ -1,19 +1,14 @@
 import { catalogCheckStore } from '@/store/catalog-check-store';
-import { useCatalogStore } from '@/store/catalog-store';
+import { getCurrentCatalog, useCatalogStore } from '@/store/catalog-store';
 import type { Catalog } from '@/types/catalog.types';
 import type { Files } from '@/types/device.types';
 import type { Services } from '@/types/services.types';
 import { checkCatalogReplacement } from '@/utils/catalog/check-catalog-replacement';
-import { loadBundledCatalog } from '@/utils/catalog/load-bundled-catalog';
 import { parseCatalog } from '@/utils/catalog/parse-catalog';
 import { waitMilliseconds } from '@/utils/time/wait-milliseconds';
 
 const CATALOG_FILE_NAME = 'catalog.json';
 const CHECK_INTERVAL_MS = 24 * 60 * 60 * 1000;
-
-function getCurrentCatalog(): Catalog {
-  return useCatalogStore.getState().downloadedCatalog ?? loadBundledCatalog();
-}
 
 /** Resolves to null unless `text` is a valid catalog that may replace the current one. */
 async function parseReplacement(text: string): Promise<Catalog | null> {

@@ -1,6 +1,6 @@
 import { orderStore } from '@/store/order-store';
-import type { SampleOrder, SubmissionResult } from '@/types/order.types';
 import type { OrderResponse } from '@/types/order-api.types';
+import type { SampleOrder, SubmissionResult } from '@/types/order.types';
 import type { Services } from '@/types/services.types';
 import { applyOrderResponse } from '@/utils/orders/apply-order-response';
 import { classifyOrderFailure } from '@/utils/orders/classify-order-failure';

@@ -1,10 +1,8 @@
 import { useEffect } from 'react';
-import { useCatalogStore } from '@/store/catalog-store';
-import type { Catalog } from '@/types/catalog.types';
+import { getCurrentCatalog, useCatalogStore } from '@/store/catalog-store';
 import { getPaintIndex } from '@/utils/catalog/get-paint-index';
 import { getPaintLabs } from '@/utils/catalog/get-paint-labs';
 import { getRowIndexById } from '@/utils/catalog/get-row-index-by-id';
-import { loadBundledCatalog } from '@/utils/catalog/load-bundled-catalog';
 import { getNameIndex } from '@/utils/catalog/search/get-name-index';
 
 /** Parses and indexes the catalog in idle time, so that the first Result or search does not have to. */
@@ -13,13 +11,12 @@ export function useCatalogWarmUp(isEnabled: boolean): void {
 
   useEffect(() => {
     if (!isEnabled) return;
-    const getCatalog = (): Catalog => downloadedCatalog ?? loadBundledCatalog();
     return scheduleIdleTasks([
-      getCatalog,
-      () => getPaintLabs(getCatalog().paints),
-      () => getPaintIndex(getCatalog()),
-      () => getRowIndexById(getCatalog().paints),
-      () => getNameIndex(getCatalog().paints),
+      getCurrentCatalog,
+      () => getPaintLabs(getCurrentCatalog().paints),
+      () => getPaintIndex(getCurrentCatalog()),
+      () => getRowIndexById(getCurrentCatalog().paints),
+      () => getNameIndex(getCurrentCatalog().paints),
     ]);
   }, [downloadedCatalog, isEnabled]);
 }

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { syncTrialReminder } from '@/hooks/plus/sync-trial-reminder';
-import { useNotificationPermission } from '@/hooks/reminders/useNotificationPermission';
+import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useServices } from '@/hooks/useServices';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { entitlementStore } from '@/store/entitlement-store';

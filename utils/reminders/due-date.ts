@@ -1,5 +1,5 @@
-import { formatISO } from 'date-fns/formatISO';
 import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
 /**

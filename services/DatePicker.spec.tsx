@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform, Text } from 'react-native';
-import { DatePicker } from '@/services/date-picker';
+import { DatePicker } from '@/services/DatePicker';
 
 const CHOSEN_DATE = new Date('2028-03-14T09:00');
 const CHANGE_EVENT = { nativeEvent: { timestamp: CHOSEN_DATE.getTime(), utcOffset: 0 } };
