@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Card } from '@/components/Card/Card';
+import { Deferred } from '@/components/Layout/Deferred';
 import { DetailScreen } from '@/components/Layout/DetailScreen';
 import { MissingScreen } from '@/components/Layout/MissingScreen';
 import { ScreenScrollView } from '@/components/Layout/ScreenScrollView';
@@ -34,9 +35,11 @@ export function ColorScreen({ colorId, scanId }: ColorScreenProps): ReactNode {
         </Card>
         <SwatchNotice />
         <PaintTools colorId={colorId} scanId={scanId} />
-        <SectionHeader title="Closest in other brands" />
-        <MatchList matches={findNearestInOtherBrands(catalog, color)} />
-        <CrossReferenceList color={color} />
+        <Deferred>
+          <SectionHeader title="Closest in other brands" />
+          <MatchList matches={findNearestInOtherBrands(catalog, color)} />
+          <CrossReferenceList color={color} />
+        </Deferred>
       </ScreenScrollView>
     </DetailScreen>
   );

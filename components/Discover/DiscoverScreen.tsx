@@ -5,6 +5,7 @@ import { ColorOfYearCarousel } from '@/components/Discover/ColorOfYearCarousel';
 import { ColorToolRows } from '@/components/Discover/ColorToolRows';
 import { DailyPaletteCard } from '@/components/Discover/DailyPaletteCard';
 import { MoodSearchButton } from '@/components/Discover/MoodSearchButton';
+import { Deferred } from '@/components/Layout/Deferred';
 import { ScreenScrollView } from '@/components/Layout/ScreenScrollView';
 import { SectionHeader } from '@/components/Layout/SectionHeader';
 import { TabScreen } from '@/components/Layout/TabScreen';
@@ -36,14 +37,16 @@ export function DiscoverScreen(): ReactNode {
           <PlusBadge />
         </SectionHeader>
         <DailyPaletteCard />
-        <SectionHeader title="Start with a mood">
-          <PlusBadge />
-        </SectionHeader>
-        <MoodExamples onSelect={openMoodSearch} />
-        <SectionHeader title="Start with a paint">
-          <PlusBadge />
-        </SectionHeader>
-        <ColorToolRows />
+        <Deferred>
+          <SectionHeader title="Start with a mood">
+            <PlusBadge />
+          </SectionHeader>
+          <MoodExamples onSelect={openMoodSearch} />
+          <SectionHeader title="Start with a paint">
+            <PlusBadge />
+          </SectionHeader>
+          <ColorToolRows />
+        </Deferred>
       </ScreenScrollView>
     </TabScreen>
   );

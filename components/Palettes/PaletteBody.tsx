@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { EmptyState } from '@/components/Feedback/EmptyState';
+import { Deferred } from '@/components/Layout/Deferred';
 import { ListRow } from '@/components/List/ListRow';
 import { RowGroup } from '@/components/List/RowGroup';
 import { SwatchNotice } from '@/components/Paint/SwatchNotice';
@@ -26,29 +27,31 @@ export function PaletteBody({ palette, editor, onEdit }: PaletteBodyProps): Reac
 
   return (
     <Animated.ScrollView ref={scrollRef} contentContainerStyle={contentStyle}>
-      {hasColors ? (
-        <ColorStack
-          colorIds={palette.colorIds}
-          scrollableRef={scrollRef}
-          onMove={editor.moveColor}
-          onRemove={editor.removeColor}
-        />
-      ) : (
-        <EmptyState
-          icon="color-fill-outline"
-          title="No colors yet"
-          message="Add a paint by its name or code, or save a match from a scan."
-        />
-      )}
-      {hasColors && <SwatchNotice />}
-      <RowGroup>
-        <ListRow title="Name" value={palette.name} onPress={() => onEdit('name')} />
-        <ListRow
-          title="Project"
-          value={project?.name ?? 'None'}
-          onPress={() => onEdit('project')}
-        />
-      </RowGroup>
+      <Deferred>
+        {hasColors ? (
+          <ColorStack
+            colorIds={palette.colorIds}
+            scrollableRef={scrollRef}
+            onMove={editor.moveColor}
+            onRemove={editor.removeColor}
+          />
+        ) : (
+          <EmptyState
+            icon="color-fill-outline"
+            title="No colors yet"
+            message="Add a paint by its name or code, or save a match from a scan."
+          />
+        )}
+        {hasColors && <SwatchNotice />}
+        <RowGroup>
+          <ListRow title="Name" value={palette.name} onPress={() => onEdit('name')} />
+          <ListRow
+            title="Project"
+            value={project?.name ?? 'None'}
+            onPress={() => onEdit('project')}
+          />
+        </RowGroup>
+      </Deferred>
     </Animated.ScrollView>
   );
 }

@@ -3,6 +3,7 @@ import { Button } from '@/components/Button/Button';
 import { CircleButton } from '@/components/Button/CircleButton';
 import { Card } from '@/components/Card/Card';
 import { Notice } from '@/components/Feedback/Notice';
+import { Deferred } from '@/components/Layout/Deferred';
 import { DetailScreen } from '@/components/Layout/DetailScreen';
 import { ScreenScrollView } from '@/components/Layout/ScreenScrollView';
 import { CrossReferenceList } from '@/components/Paint/CrossReferenceList';
@@ -63,9 +64,11 @@ export function ScanResult({ scan }: { readonly scan: Scan }): ReactNode {
         )}
         <SwatchNotice />
         {canRetake && paintActions}
-        <ClosestPaints scan={scan} />
-        <CrossReferenceList color={match.color} />
-        <PaintTools colorId={match.color.id} scanId={scan.id} />
+        <Deferred>
+          <ClosestPaints scan={scan} />
+          <CrossReferenceList color={match.color} />
+          <PaintTools colorId={match.color.id} scanId={scan.id} />
+        </Deferred>
       </ScreenScrollView>
       {isShareOpen && (
         <ShareCardSheet scan={scan} match={match} onClose={() => setIsShareOpen(false)} />

@@ -4,6 +4,8 @@ import { expect, type Locator, type Page } from '@playwright/test';
 const POLL_INTERVAL_MS = 400;
 /** The main thread counts as idle below this much work in one interval. */
 const IDLE_THRESHOLD_MS = 25;
+/** Outlasts the fake camera's delay, during which the thread is idle too. */
+const IDLE_INTERVAL_COUNT = 3;
 
 /** Times actions in the page. No locator runs during one, since locators share its main thread. */
 export async function createStopwatch(page: Page) {
@@ -24,12 +26,13 @@ export async function createStopwatch(page: Page) {
 
   const waitUntilIdle = async () => {
     let busyMs = await readBusyMs();
-    for (;;) {
+    for (let idleCount = 0; idleCount < IDLE_INTERVAL_COUNT;) {
       await waitMilliseconds(POLL_INTERVAL_MS);
       const previousBusyMs = busyMs;
       busyMs = await readBusyMs();
-      if (busyMs - previousBusyMs < IDLE_THRESHOLD_MS) return busyMs;
+      idleCount = busyMs - previousBusyMs < IDLE_THRESHOLD_MS ? idleCount + 1 : 0;
     }
+    return busyMs;
   };
 
   const measureAction = async (action: string, act: () => Promise<unknown>, outcome: Locator) => {
