@@ -104,6 +104,8 @@ export function createAppDriver(page: Page) {
 
     /** Saves `screenshots/<width>/<name>.png`, and fails on a serious axe violation or a small target. */
     async captureScreen(name: string) {
+      // Deferred sections render after the rest of a screen.
+      await page.evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve(null))));
       await page.screenshot({
         path: `screenshots/${page.viewportSize()!.width}/${name}.png`,
         style: '[data-testid="dev-handle"] { display: none !important; }',
