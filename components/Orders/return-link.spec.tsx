@@ -1,7 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-// Imported before expo-router, because it installs the mock of expo-linking.
-import { router, Stack } from 'expo-router';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+// eslint-disable-next-line import/order -- The testing library must first mock expo-linking.
+import { router, Stack } from 'expo-router';
 import { AccessibilityInfo } from 'react-native';
 import { unstable_settings } from '@/app/_layout';
 import OrderSampleRoute from '@/app/order-sample';
