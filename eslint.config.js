@@ -52,7 +52,10 @@ module.exports = defineConfig([
       ],
       'no-nested-ternary': 'error',
     },
-    settings: { 'import/resolver': { typescript: { project: './tsconfig.json' } } },
+    settings: {
+      'import/internal-regex': '^@/',
+      'import/resolver': { typescript: { project: './tsconfig.json' } },
+    },
   },
   {
     files: ['**/*.{ts,tsx}'],

@@ -1,7 +1,7 @@
-import { Button } from '@/components/Button/Button';
-import { COLORS, FLOATING_SHADOW, SPACING } from '@/constants/design';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from '@/components/Button/Button';
+import { COLORS, FLOATING_SHADOW, SPACING } from '@/constants/design';
 import { ControlPanel } from '@/dev/controls/ControlPanel';
 import { SystemOverlay } from '@/dev/overlays/SystemOverlay';
 

@@ -1,4 +1,3 @@
-import type { Services } from '@/types/services.types';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { hydrateDevStores } from '@/dev/create-dev-store';
@@ -6,6 +5,7 @@ import { createPreviewServices } from '@/dev/create-preview-services';
 import { useDeviceSettings } from '@/dev/device-settings';
 import { fakeBilling } from '@/dev/fakeBilling';
 import { fakeClock } from '@/dev/fakeClock';
+import type { Services } from '@/types/services.types';
 
 /** On a phone only billing and the clock are stand-ins, and the API runs on Metro's host. */
 export async function createDevServices(): Promise<Services> {

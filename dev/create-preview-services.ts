@@ -1,7 +1,3 @@
-import { createApiClient } from '@/services/create-api-client';
-import { createPhotos } from '@/services/create-photos';
-import { readDeviceInfo } from '@/services/read-device-info';
-import type { Services } from '@/types/services.types';
 import { fakeBilling } from '@/dev/fakeBilling';
 import { fakeCalendar } from '@/dev/fakeCalendar';
 import { fakeCamera } from '@/dev/fakeCamera';
@@ -17,6 +13,10 @@ import { fakePrinter } from '@/dev/fakePrinter';
 import { fakeSharing } from '@/dev/fakeSharing';
 import { fakeStorage } from '@/dev/fakeStorage';
 import { fakeWallAr } from '@/dev/fakeWallAr';
+import { createApiClient } from '@/services/create-api-client';
+import { createPhotos } from '@/services/create-photos';
+import { readDeviceInfo } from '@/services/read-device-info';
+import type { Services } from '@/types/services.types';
 
 /** The services of the browser preview: a stand-in for each one that needs a phone. */
 export function createPreviewServices(apiUrl: string): Services {

@@ -1,4 +1,9 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { PLANS } from '@/constants/billing';
+import { createDevStore } from '@/dev/create-dev-store';
+import { fakeClock } from '@/dev/fakeClock';
+import { fakeDialogs } from '@/dev/fakeDialogs';
 import type {
   Billing,
   Entitlement,
@@ -8,11 +13,6 @@ import type {
   Subscription,
   SubscriptionPlan,
 } from '@/types/billing.types';
-import { addDays } from 'date-fns/addDays';
-import { addMonths } from 'date-fns/addMonths';
-import { createDevStore } from '@/dev/create-dev-store';
-import { fakeClock } from '@/dev/fakeClock';
-import { fakeDialogs } from '@/dev/fakeDialogs';
 
 const DISPLAY_PRICES = { monthly: '$4.99', yearly: '$29.99', lifetime: '$69.99' };
 const PERIOD_MONTHS = { monthly: 1, yearly: 12 };

@@ -1,6 +1,6 @@
-import type { Calendar } from '@/types/calendar.types';
 import { v4 as createUuid } from 'uuid';
 import { createDevStore } from '@/dev/create-dev-store';
+import type { Calendar } from '@/types/calendar.types';
 
 interface CalendarState {
   readonly permission: 'undetermined' | 'granted' | 'denied';

@@ -1,13 +1,3 @@
-import { useScanSessionStore } from '@/store/scan-session-store';
-import type {
-  Camera,
-  CameraPreviewProps,
-  CaptureFailure,
-  CaptureOptions,
-  FrameSetResult,
-  MeterResult,
-} from '@/types/camera.types';
-import { waitMilliseconds } from '@/utils/time/wait-milliseconds';
 import { Mutex } from 'async-mutex';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { create } from 'zustand';
@@ -18,6 +8,16 @@ import {
   type SimulatedScene,
 } from '@/dev/camera/simulate-frame';
 import { SimulatedWall } from '@/dev/camera/SimulatedWall';
+import { useScanSessionStore } from '@/store/scan-session-store';
+import type {
+  Camera,
+  CameraPreviewProps,
+  CaptureFailure,
+  CaptureOptions,
+  FrameSetResult,
+  MeterResult,
+} from '@/types/camera.types';
+import { waitMilliseconds } from '@/utils/time/wait-milliseconds';
 
 const METER_DURATION_MS = 80;
 const AMBIENT_DURATION_MS = 400;

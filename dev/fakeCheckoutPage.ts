@@ -1,9 +1,9 @@
+import type { FastifyInstance } from 'fastify';
+import { FAKE_CHECKOUT_PATH, type FakePaymentProcessor } from '@/dev/fakePaymentProcessor';
 import { RETURN_PATH } from '@/server/http/register-return-route';
 import { sendPage } from '@/server/http/send-page';
 import type { Checkout } from '@/server/payments/payment.types';
 import type { OrderResponse } from '@/types/order-api.types';
-import type { FastifyInstance } from 'fastify';
-import { FAKE_CHECKOUT_PATH, type FakePaymentProcessor } from '@/dev/fakePaymentProcessor';
 
 function renderCheckout({ state, url }: Checkout): string {
   if (url === null) return `<h1>Test checkout</h1><p>This checkout is ${state}.</p>`;

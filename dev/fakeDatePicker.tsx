@@ -1,7 +1,7 @@
+import type { ReactNode } from 'react';
 import { COLORS, FONTS, MIN_TARGET_PT, RADII, SPACING } from '@/constants/design';
 import type { DatePickerProps } from '@/types/calendar.types';
 import { convertToDueDate, getDueTime } from '@/utils/reminders/due-date';
-import type { ReactNode } from 'react';
 
 /** The browser's date input. Unlike a phone's picker, it accepts a typed date outside its range. */
 export function FakeDatePicker({

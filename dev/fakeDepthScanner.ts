@@ -1,6 +1,6 @@
+import { createDevStore } from '@/dev/create-dev-store';
 import type { CapturedRoom, DepthScanner, RoomScanFailure } from '@/types/depth-scanner.types';
 import { waitMilliseconds } from '@/utils/time/wait-milliseconds';
-import { createDevStore } from '@/dev/create-dev-store';
 
 interface DepthScannerState {
   readonly outcome: 'captured' | 'cancelled' | 'unsupported' | RoomScanFailure;

@@ -1,9 +1,9 @@
+import { View } from 'react-native';
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
 import { AppText } from '@/components/Text/AppText';
-import type { Dialogs } from '@/types/device.types';
-import { View } from 'react-native';
 import { presentOverlay } from '@/dev/overlays/SystemOverlay';
+import type { Dialogs } from '@/types/device.types';
 
 /** Draws the system alert, which react-native-web lacks. */
 export const fakeDialogs: Dialogs = {

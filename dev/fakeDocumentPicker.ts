@@ -1,5 +1,5 @@
-import type { DocumentPicker } from '@/types/document.types';
 import { getDocumentAsync } from 'expo-document-picker';
+import type { DocumentPicker } from '@/types/document.types';
 
 /** Uses the browser's file chooser, since expo-file-system cannot read a file there. */
 export const fakeDocumentPicker: DocumentPicker = {

@@ -1,5 +1,5 @@
-import type { Files } from '@/types/device.types';
 import { fakeStorage } from '@/dev/fakeStorage';
+import type { Files } from '@/types/device.types';
 
 const KEY_PREFIX = 'dev/file/';
 

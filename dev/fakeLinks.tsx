@@ -1,8 +1,8 @@
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
-import type { Links } from '@/types/device.types';
 import { fakeDialogs } from '@/dev/fakeDialogs';
 import { presentOverlay } from '@/dev/overlays/SystemOverlay';
+import type { Links } from '@/types/device.types';
 
 let closeOpenBrowser: (() => void) | undefined;
 

@@ -1,6 +1,6 @@
-import type { LocalNotification, Notifications } from '@/types/device.types';
 import { createDevStore } from '@/dev/create-dev-store';
 import { fakeClock } from '@/dev/fakeClock';
+import type { LocalNotification, Notifications } from '@/types/device.types';
 
 interface NotificationState {
   readonly permission: 'undetermined' | 'granted' | 'denied';

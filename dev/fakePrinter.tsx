@@ -1,10 +1,10 @@
+import { useRef, type ReactNode } from 'react';
 import { Button } from '@/components/Button/Button';
 import { Card } from '@/components/Card/Card';
 import { AppText } from '@/components/Text/AppText';
 import { COLORS } from '@/constants/design';
-import type { Paper, PrintDocument, Printer } from '@/types/document.types';
-import { useRef, type ReactNode } from 'react';
 import { presentOverlay } from '@/dev/overlays/SystemOverlay';
+import type { Paper, PrintDocument, Printer } from '@/types/document.types';
 
 const PIXELS_PER_POINT = 96 / 72;
 

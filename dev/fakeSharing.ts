@@ -1,6 +1,6 @@
+import { toByteArray } from 'base64-js';
 import type { Sharing } from '@/types/device.types';
 import { sanitizeFileName } from '@/utils/text/sanitize-file-name';
-import { toByteArray } from 'base64-js';
 
 /** Downloads the file in place of the share sheet. */
 export const fakeSharing: Sharing = {

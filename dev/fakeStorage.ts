@@ -1,6 +1,6 @@
-import type { KeyValueStorage } from '@/types/device.types';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useDeviceSettings } from '@/dev/device-settings';
+import type { KeyValueStorage } from '@/types/device.types';
 
 function injectFault(operation: 'read' | 'write'): void {
   if (useDeviceSettings.getState().storageFault === operation) {

@@ -1,9 +1,9 @@
-import { PerspectiveRoom } from '@/components/WallPreview/PerspectiveRoom';
-import type { WallAr, WallArViewProps } from '@/types/wall-ar.types';
-import { createPaintMaterial } from '@/utils/wall-preview/create-paint-material';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PerspectiveRoom } from '@/components/WallPreview/PerspectiveRoom';
 import { createDevStore } from '@/dev/create-dev-store';
+import type { WallAr, WallArViewProps } from '@/types/wall-ar.types';
+import { createPaintMaterial } from '@/utils/wall-preview/create-paint-material';
 
 interface WallArState {
   readonly outcome: 'finds-walls' | 'no-walls' | 'fails' | 'unsupported';

@@ -1,8 +1,8 @@
 import '@expo/metro-runtime';
 import 'react-native-get-random-values';
-import { AppRoot } from '@/bootstrap/AppRoot';
 import { registerRootComponent } from 'expo';
 import { use, type ReactNode } from 'react';
+import { AppRoot } from '@/bootstrap/AppRoot';
 import { createDevServices } from '@/dev/create-dev-services';
 import { DevFrame } from '@/dev/DevFrame';
 

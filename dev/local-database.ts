@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { openDatabase } from '@/server/database/open-database';
 import { sql, type RawBuilder } from 'kysely';
+import { openDatabase } from '@/server/database/open-database';
 
 export const LOCAL_SERVER_URL = 'mysql://root@127.0.0.1:3306';
 

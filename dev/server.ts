@@ -1,14 +1,14 @@
+import cors from '@fastify/cors';
+import { z } from 'zod';
+import { registerFakeCheckoutPage } from '@/dev/fakeCheckoutPage';
+import { createFakePaymentProcessor } from '@/dev/fakePaymentProcessor';
+import { createDatabase, LOCAL_SERVER_URL } from '@/dev/local-database';
 import { buildServer } from '@/server/build-server';
 import { migrateDatabase } from '@/server/database/migrate-database';
 import { DependencyError } from '@/server/dependency-error';
 import { exitWithError } from '@/server/exit-with-error';
 import { databaseUrlSchema, parseEnvironment, portSchema } from '@/server/parse-environment';
 import { runServer } from '@/server/run-server';
-import cors from '@fastify/cors';
-import { z } from 'zod';
-import { registerFakeCheckoutPage } from '@/dev/fakeCheckoutPage';
-import { createFakePaymentProcessor } from '@/dev/fakePaymentProcessor';
-import { createDatabase, LOCAL_SERVER_URL } from '@/dev/local-database';
 
 const environmentSchema = z.object({
   DATABASE_URL: databaseUrlSchema.default(`${LOCAL_SERVER_URL}/swatchlight_dev`),

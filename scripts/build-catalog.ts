@@ -1,10 +1,10 @@
 // Usage: npm run build:catalog [-- outputDirectory]
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { checkCatalogReplacement } from '@/utils/catalog/check-catalog-replacement';
-import { parseCatalog } from '@/utils/catalog/parse-catalog';
 import { createCatalog } from '@/scripts/catalog/create-catalog';
 import { resolveColorsOfYear } from '@/scripts/catalog/resolve-colors-of-year';
+import { checkCatalogReplacement } from '@/utils/catalog/check-catalog-replacement';
+import { parseCatalog } from '@/utils/catalog/parse-catalog';
 
 const ASSET_DIRECTORY = 'assets/catalog';
 const CATALOG_FILE_NAME = 'catalog.json';

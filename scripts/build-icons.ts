@@ -1,5 +1,5 @@
-import { HEADER_GRADIENT } from '@/constants/design';
 import sharp from 'sharp';
+import { HEADER_GRADIENT } from '@/constants/design';
 
 const CHIPS = [
   { hex: '#AC6B53', angleDegrees: -38 },

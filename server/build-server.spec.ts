@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { submitCard } from '@/dev/fakeStripeApi';
 import {
   CONTACT,
@@ -7,7 +8,6 @@ import {
   sendRequest,
 } from '@/test/server/order-requests';
 import { setUpTestContext } from '@/test/server/set-up-test-context';
-import { sql } from 'kysely';
 
 const context = setUpTestContext();
 

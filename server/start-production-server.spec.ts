@@ -1,9 +1,9 @@
+import { build } from 'esbuild';
 import { submitCard } from '@/dev/fakeStripeApi';
 import { CONTACT, postOrder, postWebhook } from '@/test/server/order-requests';
 import { setUpTestContext } from '@/test/server/set-up-test-context';
 import { spawnEntry, spawnProductionServer } from '@/test/server/spawn-entry';
 import { waitUntil } from '@/test/server/wait-until';
-import { build } from 'esbuild';
 
 const context = setUpTestContext();
 

@@ -1,8 +1,8 @@
-import type { Rect } from '@/types/image.types';
-import { chooseTextColor } from '@/utils/color/choose-text-color';
 import type { CSSProperties, ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { SimulatedScene } from '@/dev/camera/simulate-frame';
+import type { Rect } from '@/types/image.types';
+import { chooseTextColor } from '@/utils/color/choose-text-color';
 
 const LIGHT_TINTS = { daylight: '#FFFFFF', bulb: '#FFCF8A', dim: '#4A4744', shadow: '#FFFFFF' };
 const PAPER_OFFSETS = { full: '0%', half: '-50%', none: '-180%' };

@@ -1,7 +1,7 @@
-import type { ScanSession } from '@/store/scan-session-store';
-import type { CameraPermission } from '@/types/camera.types';
 import type { SimulatedScene } from '@/dev/camera/simulate-frame';
 import { createDevStore } from '@/dev/create-dev-store';
+import type { ScanSession } from '@/store/scan-session-store';
+import type { CameraPermission } from '@/types/camera.types';
 
 export interface CameraSettings extends Omit<SimulatedScene, 'paper'> {
   /** `automatic` acts as a user who follows the steps: the paper is up only during Calibrate. */

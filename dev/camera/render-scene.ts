@@ -1,4 +1,5 @@
 import { D65_WHITE } from '@/constants/color-spaces';
+import type { FrameKind, SimulatedScene } from '@/dev/camera/simulate-frame';
 import type { Lab, Xyz } from '@/types/color.types';
 import type { LightColor } from '@/types/measurement.types';
 import { adaptXyz } from '@/utils/color/adapt-xyz';
@@ -12,7 +13,6 @@ import { createRandom } from '@/utils/math/create-random';
 import { correctLightSpectrum } from '@/utils/measurement/correct-light-spectrum';
 import { NEUTRAL_CARD_XYZ, estimateCardXyz } from '@/utils/measurement/estimate-card-xyz';
 import { addVectors, scaleVector } from '@/utils/measurement/vector-math';
-import type { FrameKind, SimulatedScene } from '@/dev/camera/simulate-frame';
 
 interface Light {
   readonly white: Xyz;

@@ -1,5 +1,5 @@
-import { createScene } from '@/test/create-scene';
 import { simulateFrame, simulateMeterSample } from '@/dev/camera/simulate-frame';
+import { createScene } from '@/test/create-scene';
 
 describe('simulateFrame', () => {
   it('returns equal frames for equal scenes', () => {

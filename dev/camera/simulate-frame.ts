@@ -1,5 +1,6 @@
 import { D65_WHITE } from '@/constants/color-spaces';
 import { FIXED_WHITE_BALANCE_KELVIN, METER_CONSTANT, MIDDLE_GRAY } from '@/constants/measurement';
+import { getLightWhite, renderScene } from '@/dev/camera/render-scene';
 import type { CameraFrame, Exposure, FrameSet, MeterSample } from '@/types/camera.types';
 import type { Xyz } from '@/types/color.types';
 import { adaptXyz } from '@/utils/color/adapt-xyz';
@@ -9,7 +10,6 @@ import { convertXyzToLinearRgb, encodeSrgbChannel } from '@/utils/color/convert-
 import { clampValue } from '@/utils/math/clamp-value';
 import { createRandom } from '@/utils/math/create-random';
 import { averageVectors, interpolateVectors, scaleVector } from '@/utils/measurement/vector-math';
-import { getLightWhite, renderScene } from '@/dev/camera/render-scene';
 
 export interface SimulatedScene {
   /** `#RRGGBB`. */

@@ -1,5 +1,5 @@
-import { Button } from '@/components/Button/Button';
 import type { ReactNode } from 'react';
+import { Button } from '@/components/Button/Button';
 import { ChoiceControl } from '@/dev/controls/ChoiceControl';
 import { ControlSection } from '@/dev/controls/ControlSection';
 import { completeFakePurchase, setFakePlan, useBillingState } from '@/dev/fakeBilling';

@@ -1,6 +1,6 @@
+import type { ReactNode } from 'react';
 import { TextButton } from '@/components/Button/TextButton';
 import { ListRow } from '@/components/List/ListRow';
-import type { ReactNode } from 'react';
 import { ChoiceControl } from '@/dev/controls/ChoiceControl';
 import { ControlSection } from '@/dev/controls/ControlSection';
 import { removeFakeEvent, useCalendarState } from '@/dev/fakeCalendar';

@@ -1,5 +1,5 @@
-import { Notice } from '@/components/Feedback/Notice';
 import type { ReactNode } from 'react';
+import { Notice } from '@/components/Feedback/Notice';
 import { useCameraSettings, type CameraSettings } from '@/dev/camera/camera-settings';
 import { ChoiceControl } from '@/dev/controls/ChoiceControl';
 import { ControlSection } from '@/dev/controls/ControlSection';

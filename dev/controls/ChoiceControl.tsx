@@ -1,8 +1,8 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip/Chip';
 import { AppText } from '@/components/Text/AppText';
 import { COLORS } from '@/constants/design';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 interface ChoiceControlProps<Value> {
   readonly label: string;

@@ -1,7 +1,7 @@
-import { AppText } from '@/components/Text/AppText';
-import { SPACING } from '@/constants/design';
 import type { ReactNode } from 'react';
 import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { AppText } from '@/components/Text/AppText';
+import { SPACING } from '@/constants/design';
 import { BillingControls } from '@/dev/controls/BillingControls';
 import { CalendarControls } from '@/dev/controls/CalendarControls';
 import { CameraControls } from '@/dev/controls/CameraControls';

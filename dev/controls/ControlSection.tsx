@@ -1,6 +1,6 @@
+import type { PropsWithChildren, ReactNode } from 'react';
 import { Card } from '@/components/Card/Card';
 import { AppText } from '@/components/Text/AppText';
-import type { PropsWithChildren, ReactNode } from 'react';
 
 export function ControlSection({
   title,

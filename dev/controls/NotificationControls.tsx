@@ -1,5 +1,5 @@
-import { ListRow } from '@/components/List/ListRow';
 import type { ReactNode } from 'react';
+import { ListRow } from '@/components/List/ListRow';
 import { ChoiceControl } from '@/dev/controls/ChoiceControl';
 import { ControlSection } from '@/dev/controls/ControlSection';
 import { simulateNotificationTap, useNotificationState } from '@/dev/fakeNotifications';

@@ -1,7 +1,7 @@
-import { COLORS, SPACING } from '@/constants/design';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
+import { COLORS, SPACING } from '@/constants/design';
 
 const useOverlayStore = create(() => ({ layers: [] as readonly ReactNode[] }));
 

@@ -1,10 +1,10 @@
 import { BRANDS } from '@/constants/brands';
-import type { Catalog } from '@/types/catalog.types';
-import { CATALOG_FORMAT_VERSION } from '@/utils/catalog/catalog-format';
 import { applySupplement } from '@/scripts/catalog/apply-supplement';
 import { createPaintColumns } from '@/scripts/catalog/create-paint-columns';
 import { readSourcePaints } from '@/scripts/catalog/read-source-paints';
 import { readStandards } from '@/scripts/catalog/read-standards';
+import type { Catalog } from '@/types/catalog.types';
+import { CATALOG_FORMAT_VERSION } from '@/utils/catalog/catalog-format';
 
 /** Increment with every change of content: an installed app accepts only a higher revision. */
 const CATALOG_REVISION = 1;

@@ -1,10 +1,10 @@
 import { BRANDS } from '@/constants/brands';
+import type { Paint } from '@/scripts/catalog/paint.types';
 import type { Catalog, PaintColumns, StandardColumns } from '@/types/catalog.types';
 import { findNearestRows } from '@/utils/catalog/find-nearest-rows';
 import { getLabIndex } from '@/utils/catalog/get-lab-index';
 import { convertHexToLab } from '@/utils/color/convert-hex';
 import { convertLabToXyz } from '@/utils/color/convert-lab';
-import type { Paint } from '@/scripts/catalog/paint.types';
 
 /** Dunn-Edwards publishes LRVs about 7% below the luminance of its screen values. */
 const DUNN_EDWARDS_LRV_RATIO = 0.93;

@@ -1,4 +1,3 @@
-import { convertRgbToHex } from '@/utils/color/convert-hex';
 import type { ColorBook } from '@/scripts/catalog/color-books';
 import { createColorId } from '@/scripts/catalog/create-color-id';
 import {
@@ -8,6 +7,7 @@ import {
 } from '@/scripts/catalog/normalize-name';
 import type { Paint } from '@/scripts/catalog/paint.types';
 import { readPackageJson } from '@/scripts/catalog/read-package-json';
+import { convertRgbToHex } from '@/utils/color/convert-hex';
 
 interface SourceRow {
   readonly name: string;

@@ -1,10 +1,10 @@
-import type { Rgb } from '@/types/color.types';
-import { convertHexToRgb, convertRgbToHex } from '@/utils/color/convert-hex';
-import { decodeSrgbChannel, encodeSrgbChannel } from '@/utils/color/convert-srgb';
 import { COLOR_BOOKS } from '@/scripts/catalog/color-books';
 import { createBehrCorrection } from '@/scripts/catalog/create-behr-correction';
 import type { Paint } from '@/scripts/catalog/paint.types';
 import { readColorBook } from '@/scripts/catalog/read-color-book';
+import type { Rgb } from '@/types/color.types';
+import { convertHexToRgb, convertRgbToHex } from '@/utils/color/convert-hex';
+import { decodeSrgbChannel, encodeSrgbChannel } from '@/utils/color/convert-srgb';
 
 const ACCURATE_BEHR_CODE_PATTERN = /^(PPU|MQ|HDC|QE|UL|ICC|BLACK)/;
 

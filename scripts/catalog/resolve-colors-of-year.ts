@@ -1,7 +1,7 @@
-import type { Catalog, ColorOfYearPick } from '@/types/catalog.types';
-import { findColorById } from '@/utils/catalog/find-color-by-id';
 import { createColorId } from '@/scripts/catalog/create-color-id';
 import { COLORS_OF_YEAR } from '@/scripts/catalog/tables/colors-of-year';
+import type { Catalog, ColorOfYearPick } from '@/types/catalog.types';
+import { findColorById } from '@/utils/catalog/find-color-by-id';
 
 /** Resolves by code, because brands reuse names: Behr has two paints named Grounded. */
 export function resolveColorsOfYear(catalog: Catalog): ColorOfYearPick[] {

@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
-import { createDatabase, createTemporaryDatabaseUrl, dropDatabase } from '@/dev/local-database';
-import { getOrder, postOrder } from '@/test/server/order-requests';
-import { setUpTestContext } from '@/test/server/set-up-test-context';
 import { createConnection } from 'mysql2/promise';
+import { createDatabase, createTemporaryDatabaseUrl, dropDatabase } from '@/dev/local-database';
 import { migrateDatabase } from '@/server/database/migrate-database';
 import { openDatabase } from '@/server/database/open-database';
 import { runOrderCommand } from '@/server/operator/run-order-command';
+import { getOrder, postOrder } from '@/test/server/order-requests';
+import { setUpTestContext } from '@/test/server/set-up-test-context';
 
 const context = setUpTestContext();
 let databaseUrl;

@@ -1,10 +1,10 @@
 import { submitCard } from '@/dev/fakeStripeApi';
+import { openDatabase } from '@/server/database/open-database';
+import { listOrders } from '@/server/database/order-queries';
 import { postOrder, postWebhook, sendRequest } from '@/test/server/order-requests';
 import { setUpTestContext } from '@/test/server/set-up-test-context';
 import { startDatabaseProxy } from '@/test/server/start-database-proxy';
 import { waitUntil } from '@/test/server/wait-until';
-import { openDatabase } from '@/server/database/open-database';
-import { listOrders } from '@/server/database/order-queries';
 
 const context = setUpTestContext();
 let proxy;

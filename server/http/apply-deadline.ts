@@ -1,5 +1,5 @@
-import { rejectAfterTimeout } from '@/utils/time/reject-after-timeout';
 import { errorCodes } from 'fastify';
+import { rejectAfterTimeout } from '@/utils/time/reject-after-timeout';
 
 /** Below the app's 15 s timeout, so the app always receives a response. */
 const DEADLINE_MS = 12_000;

@@ -1,7 +1,7 @@
 import { gunzipSync } from 'node:zlib';
-import { loadBundledCatalog } from '@/utils/catalog/load-bundled-catalog';
 import Fastify from 'fastify';
 import { registerCatalogRoutes } from '@/server/http/register-catalog-routes';
+import { loadBundledCatalog } from '@/utils/catalog/load-bundled-catalog';
 
 const server = Fastify();
 registerCatalogRoutes(server);

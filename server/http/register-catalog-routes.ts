@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import { constants, gzipSync } from 'node:zlib';
+import type { FastifyInstance } from 'fastify';
 import { loadBundledCatalog } from '@/utils/catalog/load-bundled-catalog';
 import { loadBundledColorsOfYear } from '@/utils/catalog/load-bundled-colors-of-year';
-import type { FastifyInstance } from 'fastify';
 
 const MAX_DOWNLOADS_PER_MINUTE = 120;
 /** Matches `gzip` in an Accept-Encoding header, unless its weight is zero. */

@@ -1,14 +1,14 @@
-import { SAMPLE_TOTAL_CENTS } from '@/constants/sample-order';
-import type { ApiErrorBody, OrderResponse, OrderStatus } from '@/types/order-api.types';
-import { createOrderRequestSchema } from '@/utils/orders/order-api-schemas';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
+import { SAMPLE_TOTAL_CENTS } from '@/constants/sample-order';
 import type { Order, OrderState } from '@/server/database/schema.types';
 import { applyDeadline } from '@/server/http/apply-deadline';
 import { sendError, sendNotFound } from '@/server/http/send-error';
 import { createOrder, type OrderRejection } from '@/server/orders/create-order';
 import { findSyncedOrder } from '@/server/orders/find-synced-order';
 import type { OrderDependencies } from '@/server/orders/order.types';
+import type { ApiErrorBody, OrderResponse, OrderStatus } from '@/types/order-api.types';
+import { createOrderRequestSchema } from '@/utils/orders/order-api-schemas';
 
 const MAX_ORDERS_PER_MINUTE = 120;
 

@@ -1,7 +1,7 @@
-import { ORDER_DEEP_LINK_PREFIX } from '@/constants/sample-order';
-import { orderIdSchema } from '@/utils/orders/order-api-schemas';
 import type { FastifyInstance } from 'fastify';
+import { ORDER_DEEP_LINK_PREFIX } from '@/constants/sample-order';
 import { sendPage } from '@/server/http/send-page';
+import { orderIdSchema } from '@/utils/orders/order-api-schemas';
 
 export const RETURN_PATH = '/payment-return';
 

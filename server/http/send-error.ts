@@ -1,6 +1,6 @@
-import type { ApiErrorBody, ApiErrorCode } from '@/types/order-api.types';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { DependencyError } from '@/server/dependency-error';
+import type { ApiErrorBody, ApiErrorCode } from '@/types/order-api.types';
 
 const STATUS_CODES: Record<ApiErrorCode, number> = {
   invalid_request: 400,

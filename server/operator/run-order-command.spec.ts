@@ -1,8 +1,8 @@
 import { submitCard } from '@/dev/fakeStripeApi';
+import { runOrderCommand } from '@/server/operator/run-order-command';
 import { getOrder, postOrder } from '@/test/server/order-requests';
 import { setUpTestContext } from '@/test/server/set-up-test-context';
 import { spawnEntry } from '@/test/server/spawn-entry';
-import { runOrderCommand } from '@/server/operator/run-order-command';
 
 const context = setUpTestContext();
 let url;

@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { SAMPLE_CURRENCY } from '@/constants/sample-order';
-import type { CatalogColor } from '@/types/catalog.types';
-import type { CreateOrderRequest } from '@/types/order-api.types';
 import type { Order } from '@/server/database/schema.types';
 import { createOrderNumber } from '@/server/orders/order-number';
+import type { CatalogColor } from '@/types/catalog.types';
+import type { CreateOrderRequest } from '@/types/order-api.types';
 
 const ORDER_ID_BYTES = 16;
 

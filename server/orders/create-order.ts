@@ -1,14 +1,14 @@
 import { SAMPLE_TOTAL_CENTS } from '@/constants/sample-order';
-import type { CreateOrderRequest } from '@/types/order-api.types';
-import { findColorById } from '@/utils/catalog/find-color-by-id';
-import { loadBundledCatalog } from '@/utils/catalog/load-bundled-catalog';
-import { isSameContact } from '@/utils/orders/is-same-contact';
 import { findOrder, insertOrder } from '@/server/database/order-queries';
 import type { Order } from '@/server/database/schema.types';
 import { buildPendingOrder } from '@/server/orders/build-pending-order';
 import { openCheckout } from '@/server/orders/open-checkout';
 import type { OrderDependencies } from '@/server/orders/order.types';
 import { expireOrder, syncOrder } from '@/server/orders/sync-order';
+import type { CreateOrderRequest } from '@/types/order-api.types';
+import { findColorById } from '@/utils/catalog/find-color-by-id';
+import { loadBundledCatalog } from '@/utils/catalog/load-bundled-catalog';
+import { isSameContact } from '@/utils/orders/is-same-contact';
 
 export type OrderRejection = 'idempotency_conflict' | 'price_changed' | 'unknown_color';
 

@@ -1,9 +1,9 @@
-import { orderIdSchema } from '@/utils/orders/order-api-schemas';
 import { z } from 'zod';
 import { findOrder } from '@/server/database/order-queries';
 import type { Order } from '@/server/database/schema.types';
 import type { OrderDependencies } from '@/server/orders/order.types';
 import { syncOrder } from '@/server/orders/sync-order';
+import { orderIdSchema } from '@/utils/orders/order-api-schemas';
 
 /** Only a random UUID is a lookup key, since another client's idempotency key may be guessable. */
 const LOOKUP_SCHEMAS = { id: orderIdSchema, idempotencyKey: z.uuidv4() };
