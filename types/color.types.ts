@@ -29,3 +29,9 @@ export type LinearRgb = Vector3;
 
 /** CIE 1931 tristimulus values. A perfect white has Y = 1. */
 export type Xyz = Vector3;
+
+/** One value for each of some evenly spaced wavelengths from 400 to 700 nm. */
+export type Spectrum = readonly number[];
+
+/** The spectral sensitivity of each channel of a sensor or of the eye. */
+export type Sensitivities = readonly [Spectrum, Spectrum, Spectrum];

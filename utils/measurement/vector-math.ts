@@ -1,5 +1,12 @@
 import type { Vector3 } from '@/types/color.types';
 
+export function mapVector(
+  vector: Vector3,
+  transform: (value: number, index: number) => number,
+): Vector3 {
+  return [transform(vector[0], 0), transform(vector[1], 1), transform(vector[2], 2)];
+}
+
 export function scaleVector(vector: Vector3, factor: number): Vector3 {
   return [vector[0] * factor, vector[1] * factor, vector[2] * factor];
 }
@@ -10,6 +17,10 @@ export function addVectors(first: Vector3, second: Vector3): Vector3 {
 
 export function subtractVectors(first: Vector3, second: Vector3): Vector3 {
   return [first[0] - second[0], first[1] - second[1], first[2] - second[2]];
+}
+
+export function divideVectors(first: Vector3, second: Vector3): Vector3 {
+  return [first[0] / second[0], first[1] / second[1], first[2] / second[2]];
 }
 
 /** Returns `start` at `weight` 0 and `end` at 1. */
