@@ -19,6 +19,8 @@ export const MAX_SURFACE_TO_CARD_RATIO = 1.3;
 
 /** The white balance of the `daylight` and `torch` frames. */
 export const FIXED_WHITE_BALANCE_KELVIN = 5500;
+/** Auto white balance takes some of the paint's color for the light's. This factor restores it. */
+export const AUTO_CHROMA_GAIN = 1.3;
 /** The reflected-light meter constant K of ISO 2720, in cd·s/m². */
 export const METER_CONSTANT = 12.5;
 /** The linear value that a metered exposure gives the scene's mean luminance. */

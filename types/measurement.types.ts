@@ -1,4 +1,4 @@
-import type { Lab, LinearRgb, Xyz } from '@/types/color.types';
+import type { Lab, LinearRgb, Sensitivities, Vector3, Xyz } from '@/types/color.types';
 
 export type LightState = 'good' | 'warm' | 'dim' | 'shadow';
 
@@ -31,13 +31,6 @@ export type CalibrationResult =
       readonly torchCalibration: TorchCalibration | null;
     }
   | { readonly status: 'rejected'; readonly reason: CardRejectionReason };
-
-/** The color of a light as the phone records it. */
-export interface LightColor {
-  readonly kelvin: number;
-  /** The distance from the Planckian locus; positive toward green. */
-  readonly duv: number;
-}
 
 export interface LightMetrics {
   readonly cctKelvin: number;
@@ -89,12 +82,44 @@ export interface MeterState {
 /** A square grid of linear sRGB radiances in cd/m², row-major. */
 export type RadianceGrid = readonly LinearRgb[];
 
+/** A typical phone's channels after white balance and before its color matrix. */
+export type SensorRgb = Vector3;
+
+/** The natural logarithm of each channel of a `SensorRgb`. */
+export type LogRgb = Vector3;
+
+/** Both are 0 for gray, and for 5500 K light at the fixed white balance. */
+export interface SensorChromaticity {
+  /** The logarithm of red over blue. */
+  readonly warmth: number;
+  /** The logarithm of green over the geometric mean of red and blue. */
+  readonly tint: number;
+}
+
+/** The reticle's mean radiance, in cd/m². */
+export interface SensorResponse {
+  readonly rgb: SensorRgb;
+  /** How far each independent cause of error moves `rgb` at one standard deviation. */
+  readonly errors: readonly SensorRgb[];
+}
+
+/** Three weighted means of a surface's reflectance spectrum, as one kind of frame measured them. */
+export interface ReflectanceSample {
+  /** The weights: the sensor under the frame's light. Each channel sums to 1. */
+  readonly sensitivities: Sensitivities;
+  readonly logRgb: LogRgb;
+  /** How far each independent cause of error moves `logRgb` at one standard deviation. */
+  readonly errors: readonly LogRgb[];
+}
+
 /** The reticle with the torch off. */
 export interface AmbientSignal {
   /** Mean radiance in cd/m², with the chromaticity of the `daylight` frame. */
   readonly xyz: Xyz;
   /** `xyz` with the chromaticity of the `auto` frame. */
   readonly autoXyz: Xyz;
+  readonly auto: SensorResponse;
+  readonly daylight: SensorResponse;
   /** The luminance of the brightest cells over the mean luminance; 1 without a shadow. */
   readonly peakRatio: number;
   readonly spread: number;
@@ -111,6 +136,7 @@ export interface AmbientSignal {
 export interface TorchSignal {
   /** Mean radiance in cd/m². */
   readonly xyz: Xyz;
+  readonly response: SensorResponse;
   /** The added luminance over the ambient luminance. */
   readonly gain: number;
   /** True when it shows an edge or a pattern. False when `gain` is too low to tell. */

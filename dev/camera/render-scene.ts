@@ -1,57 +1,24 @@
-import { D65_WHITE } from '@/constants/color-spaces';
 import type { FrameKind, SimulatedScene } from '@/dev/camera/simulate-frame';
-import type { Lab, Xyz } from '@/types/color.types';
-import type { LightColor } from '@/types/measurement.types';
-import { adaptXyz } from '@/utils/color/adapt-xyz';
-import { calculateCct } from '@/utils/color/calculate-cct';
-import { convertChromaticityToXyz } from '@/utils/color/convert-chromaticity';
+import { simulatePaint } from '@/dev/camera/simulate-paint';
+import { ROOM_LIGHTS, TORCH, type Light } from '@/dev/camera/simulated-lights';
+import type { SensorRgb } from '@/types/measurement.types';
 import { convertHexToLab } from '@/utils/color/convert-hex';
-import { convertKelvinToXyz } from '@/utils/color/convert-kelvin-to-xyz';
-import { convertLabToXyz, convertXyzToLab } from '@/utils/color/convert-lab';
 import { clampValue } from '@/utils/math/clamp-value';
 import { createRandom } from '@/utils/math/create-random';
-import { correctLightSpectrum } from '@/utils/measurement/correct-light-spectrum';
-import { NEUTRAL_CARD_XYZ, estimateCardXyz } from '@/utils/measurement/estimate-card-xyz';
-import { addVectors, scaleVector } from '@/utils/measurement/vector-math';
+import { addVectors, mapVector, scaleVector } from '@/utils/measurement/vector-math';
 
-interface Light {
-  readonly white: Xyz;
-  readonly lux: number;
-  readonly color: LightColor;
-  /** The paper's color in this light, which excites its brighteners. */
-  readonly paperXyz: Xyz;
-}
-
-const LIGHTS: Record<SimulatedScene['light'], Light> = {
-  daylight: createRoomLight(5800, 300),
-  bulb: createRoomLight(2700, 150),
-  dim: createRoomLight(5500, 10),
-  shadow: createRoomLight(5800, 300),
-};
 const SHADOW_TRANSMITTANCE = 0.4;
-/** About 5000 K, with the green cast that a phone's sensor gives an LED. */
-const TORCH: Light = {
-  white: convertChromaticityToXyz({ x: 0.343, y: 0.372 }),
-  lux: 325,
-  color: { kelvin: 5000, duv: 0.018 },
-  paperXyz: NEUTRAL_CARD_XYZ,
-};
 const TORCH_REFERENCE_DISTANCE_CM = 20;
-const INVERSION_ITERATION_COUNT = 3;
 const TEXTURE_SEED = 7;
 /** A shaky hand shades another side of the reticle in each frame, and moves the shadow. */
 const SHAKE_OFFSETS: Record<FrameKind, number> = { auto: 0.26, daylight: -0.26, torch: 0 };
 
-export function getLightWhite(scene: SimulatedScene): Xyz {
-  return LIGHTS[scene.light].white;
-}
-
-/** The radiance in front of the lens in cd/m², as a row-major grid of `side` × `side` pixels. */
-export function renderScene(scene: SimulatedScene, kind: FrameKind, side: number): Xyz[] {
+/** Radiances in cd/m² at the fixed white balance, as a row-major grid of `side` × `side` pixels. */
+export function renderScene(scene: SimulatedScene, kind: FrameKind, side: number): SensorRgb[] {
   const shakeOffset = scene.isShaky ? SHAKE_OFFSETS[kind] : 0;
   const distanceFactor = (TORCH_REFERENCE_DISTANCE_CM / scene.distanceCm) ** 2;
   const torchReflectances = renderReflectances(scene, side, TORCH);
-  return renderReflectances(scene, side, LIGHTS[scene.light]).map((reflectance, index) => {
+  return renderReflectances(scene, side, ROOM_LIGHTS[scene.light]).map((reflectance, index) => {
     const x = ((index % side) + 0.5) / side - 0.5;
     const y = (Math.floor(index / side) + 0.5) / side - 0.5;
     const shadowFactor =
@@ -60,7 +27,7 @@ export function renderScene(scene: SimulatedScene, kind: FrameKind, side: number
         : 1;
     const ambient = reflectLight(
       reflectance,
-      LIGHTS[scene.light],
+      ROOM_LIGHTS[scene.light],
       shadowFactor * (1 + shakeOffset * x),
     );
     if (kind !== 'torch') return ambient;
@@ -73,16 +40,15 @@ export function renderScene(scene: SimulatedScene, kind: FrameKind, side: number
   });
 }
 
-function renderReflectances(scene: SimulatedScene, side: number, light: Light): Xyz[] {
+function renderReflectances(scene: SimulatedScene, side: number, light: Light): SensorRgb[] {
   const paintLab = convertHexToLab(scene.paintHex);
-  const paint = convertLabToXyz(paintLab);
-  const stripe = convertLabToXyz({ L: paintLab.L > 55 ? 25 : 90, a: 0, b: 0 });
+  const paint = simulatePaint(paintLab, light.white);
+  const stripe = simulatePaint({ L: paintLab.L > 55 ? 25 : 90, a: 0, b: 0 }, light.white);
   const getRandom = createRandom(TEXTURE_SEED);
   return Array.from({ length: side * side }, (_, index) => {
     const column = index % side;
     const row = Math.floor(index / side);
-    if (scene.paper === 'full' || (scene.paper === 'half' && column < side / 2))
-      return light.paperXyz;
+    if (scene.paper === 'full' || (scene.paper === 'half' && column < side / 2)) return light.paper;
     switch (scene.surface) {
       case 'smooth':
         return paint;
@@ -98,27 +64,7 @@ function renderReflectances(scene: SimulatedScene, side: number, light: Light): 
   });
 }
 
-function reflectLight(reflectance: Xyz, light: Light, illuminanceFactor: number): Xyz {
-  const lab = convertXyzToLab(reflectance);
-  return scaleVector(
-    adaptXyz(convertLabToXyz(applyLightSpectrum(lab, light.color)), D65_WHITE, light.white),
-    (light.lux * illuminanceFactor) / Math.PI,
-  );
-}
-
-/** Inverts the app's own correction by iteration, so these scenes cannot test its accuracy. */
-function applyLightSpectrum(lab: Lab, lightColor: LightColor): Lab {
-  let { L, a, b } = lab;
-  for (let iteration = 0; iteration < INVERSION_ITERATION_COUNT; iteration += 1) {
-    const correctedLab = correctLightSpectrum({ L, a, b }, lightColor);
-    L += lab.L - correctedLab.L;
-    a += lab.a - correctedLab.a;
-    b += lab.b - correctedLab.b;
-  }
-  return { L, a, b };
-}
-
-function createRoomLight(kelvin: number, lux: number): Light {
-  const white = convertKelvinToXyz(kelvin);
-  return { white, lux, color: calculateCct(white), paperXyz: estimateCardXyz(kelvin) };
+function reflectLight(reflectance: SensorRgb, light: Light, illuminanceFactor: number): SensorRgb {
+  const luminance = (light.lux * illuminanceFactor) / Math.PI;
+  return mapVector(reflectance, (value, channel) => value * light.white[channel] * luminance);
 }

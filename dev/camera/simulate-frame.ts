@@ -1,15 +1,26 @@
-import { D65_WHITE } from '@/constants/color-spaces';
-import { FIXED_WHITE_BALANCE_KELVIN, METER_CONSTANT, MIDDLE_GRAY } from '@/constants/measurement';
-import { getLightWhite, renderScene } from '@/dev/camera/render-scene';
+import { inverse } from 'ml-matrix';
+import { METER_CONSTANT, MIDDLE_GRAY } from '@/constants/measurement';
+import { LINEAR_RGB_TO_SENSOR } from '@/constants/spectral-model';
+import { renderScene } from '@/dev/camera/render-scene';
+import { ROOM_LIGHTS } from '@/dev/camera/simulated-lights';
 import type { CameraFrame, Exposure, FrameSet, MeterSample } from '@/types/camera.types';
-import type { Xyz } from '@/types/color.types';
-import { adaptXyz } from '@/utils/color/adapt-xyz';
+import type { Matrix3 } from '@/types/color.types';
+import type { SensorRgb } from '@/types/measurement.types';
 import { calculateCct } from '@/utils/color/calculate-cct';
-import { convertKelvinToXyz } from '@/utils/color/convert-kelvin-to-xyz';
-import { convertXyzToLinearRgb, encodeSrgbChannel } from '@/utils/color/convert-srgb';
+import { convertLinearRgbToXyz, encodeSrgbChannel } from '@/utils/color/convert-srgb';
+import { transformVector } from '@/utils/color/transform-vector';
 import { clampValue } from '@/utils/math/clamp-value';
 import { createRandom } from '@/utils/math/create-random';
-import { averageVectors, interpolateVectors, scaleVector } from '@/utils/measurement/vector-math';
+import { removeFixedWhiteBalance } from '@/utils/measurement/estimate-light';
+import { calculateLuminance } from '@/utils/measurement/grid-statistics';
+import { convertSensorToLog } from '@/utils/measurement/sensor-color';
+import {
+  averageVectors,
+  divideVectors,
+  interpolateVectors,
+  mapVector,
+  scaleVector,
+} from '@/utils/measurement/vector-math';
 
 export interface SimulatedScene {
   /** `#RRGGBB`. */
@@ -35,6 +46,7 @@ const PREFERRED_EXPOSURE_TIME_S = 1 / 60;
 const MAX_EXPOSURE_TIME_S = 1 / 4;
 /** The share of the scene's mean color that auto white balance mistakes for the light's. */
 const GRAY_WORLD_WEIGHT = 0.15;
+const COLOR_MATRIX = inverse(LINEAR_RGB_TO_SENSOR).to2DArray() as unknown as Matrix3;
 const NOISE_AMPLITUDE = 0.004;
 const NOISE_SEEDS = { auto: 1, daylight: 2, torch: 3 };
 
@@ -60,17 +72,14 @@ export function simulateFrame(
   side = DEFAULT_GRID_SIDE,
 ): CameraFrame {
   const radiances = renderScene(scene, kind, side);
-  const meanXyz = averageVectors(radiances);
-  const white =
-    kind === 'auto'
-      ? estimateWhite(scene, meanXyz)
-      : convertKelvinToXyz(FIXED_WHITE_BALANCE_KELVIN);
-  const exposure = selectExposure(meanXyz[1]);
+  const mean = averageVectors(radiances);
+  const white: SensorRgb = kind === 'auto' ? estimateWhite(scene, mean) : [1, 1, 1];
+  const exposure = selectExposure(mean[1]);
   const gain =
     (MIDDLE_GRAY * exposure.exposureTimeS * exposure.iso) / (METER_CONSTANT * F_NUMBER ** 2);
   const getRandom = createRandom(NOISE_SEEDS[kind]);
-  const bytes = radiances.flatMap((xyz) =>
-    convertXyzToLinearRgb(adaptXyz(xyz, white, D65_WHITE)).map((channel) =>
+  const bytes = radiances.flatMap((radiance) =>
+    transformVector(COLOR_MATRIX, divideVectors(radiance, white)).map((channel) =>
       encodeSrgbChannel(channel * gain + NOISE_AMPLITUDE * (getRandom() - 0.5)),
     ),
   );
@@ -90,17 +99,21 @@ export function simulateFrameSet(
 }
 
 export function simulateMeterSample(scene: SimulatedScene): MeterSample {
-  const meanXyz = averageVectors(renderScene(scene, 'auto', DEFAULT_GRID_SIDE));
-  return {
-    frame: simulateFrame(scene, 'auto'),
-    whiteBalanceKelvin: calculateCct(estimateWhite(scene, meanXyz)).kelvin,
-  };
+  const white = estimateWhite(scene, averageVectors(renderScene(scene, 'auto', DEFAULT_GRID_SIDE)));
+  const whiteXyz = removeFixedWhiteBalance(
+    convertLinearRgbToXyz(transformVector(COLOR_MATRIX, white)),
+  );
+  return { frame: simulateFrame(scene, 'auto'), whiteBalanceKelvin: calculateCct(whiteXyz).kelvin };
 }
 
-function estimateWhite(scene: SimulatedScene, meanXyz: Xyz): Xyz {
-  const lightWhite = getLightWhite(scene);
-  if (meanXyz[1] <= 0) return lightWhite;
-  return interpolateVectors(lightWhite, scaleVector(meanXyz, 1 / meanXyz[1]), GRAY_WORLD_WEIGHT);
+function estimateWhite(scene: SimulatedScene, mean: SensorRgb): SensorRgb {
+  const logWhite = interpolateVectors(
+    convertSensorToLog(ROOM_LIGHTS[scene.light].white),
+    convertSensorToLog(mean),
+    GRAY_WORLD_WEIGHT,
+  );
+  const white = mapVector(logWhite, Math.exp);
+  return scaleVector(white, 1 / calculateLuminance(transformVector(COLOR_MATRIX, white)));
 }
 
 function selectExposure(meanLuminance: number): Exposure {

@@ -80,7 +80,7 @@ describe('calibrateCard', () => {
     expect(calibrateCard(frames)).toEqual({ status: 'rejected', reason: 'uneven' });
   });
 
-  it.each([PAINTS.sage, PAINTS.navy, PAINTS.terracotta, '#F5E642', '#F4A6C0'])(
+  it.each(['#8DB580', PAINTS.navy, PAINTS.terracotta, '#F5E642', '#F4A6C0', '#E0BE8C'])(
     'rejects %s as colored',
     (paintHex) => {
       const actual = calibrateCard(createFrames({ paintHex }));

@@ -56,6 +56,17 @@ describe('checkLight', () => {
     expect(checkLight(createFrames({ paintHex: '#1B2A6B' }), null).lightState).toBe('good');
   });
 
+  it.each(['#D9A521', '#E8751A', '#C8202B'])(
+    'does not take %s paint for warm light without a card',
+    (paintHex) => {
+      expect(checkLight(createFrames({ paintHex }), null).lightState).toBe('good');
+    },
+  );
+
+  it.each(['#3A7BD5', '#1FA39A'])('reports a bulb on %s paint without a card', (paintHex) => {
+    expect(checkLight(createFrames({ light: 'bulb', paintHex }), null).lightState).toBe('warm');
+  });
+
   it('reports a shadow that fell only on the card', () => {
     const { ambientCalibration } = createCalibrations({ light: 'shadow' });
 

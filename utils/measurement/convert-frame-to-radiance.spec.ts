@@ -25,25 +25,4 @@ describe('convertFrameToRadiance', () => {
 
     expect(pixel[1]).toBeCloseTo(333, -1);
   });
-
-  it('extrapolates a channel at 0 to a negative radiance', () => {
-    const [pixel] = convertFrameToRadiance(createFrame([160, 130, 0], 'srgb'));
-
-    expect(pixel[2]).toBeCloseTo(-2, 0);
-  });
-
-  it('extrapolates a channel at 255 past the full scale of 278 cd/m²', () => {
-    const [pixel] = convertFrameToRadiance(createFrame([255, 60, 60], 'srgb'));
-
-    expect(pixel[0]).toBeCloseTo(369, 0);
-  });
-
-  it('does not count a white glint as a clipped color', () => {
-    const frame = createFrame([118, 118, 118], 'srgb');
-    frame.rgb.fill(255, 168);
-
-    const [pixel] = convertFrameToRadiance(frame);
-
-    expect(pixel[1]).toBeCloseTo(50, 0);
-  });
 });

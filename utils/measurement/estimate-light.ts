@@ -1,22 +1,16 @@
 import { D65_WHITE } from '@/constants/color-spaces';
-import { CARD_REFLECTANCE, FIXED_WHITE_BALANCE_KELVIN, MIDDLE_GRAY } from '@/constants/measurement';
+import { CARD_REFLECTANCE, FIXED_WHITE_BALANCE_KELVIN } from '@/constants/measurement';
 import type { Xyz } from '@/types/color.types';
 import type { AmbientSignal, LightMetrics } from '@/types/measurement.types';
 import { adaptXyz } from '@/utils/color/adapt-xyz';
 import { calculateCct } from '@/utils/color/calculate-cct';
 import { convertKelvinToXyz } from '@/utils/color/convert-kelvin-to-xyz';
-import { convertXyzToLab } from '@/utils/color/convert-lab';
-import { clampValue } from '@/utils/math/clamp-value';
+import { estimateKelvinWithoutCard } from '@/utils/measurement/estimate-kelvin-without-card';
 import { calculatePeakChannel } from '@/utils/measurement/grid-statistics';
-import { scaleVector } from '@/utils/measurement/vector-math';
 
 const FIXED_WHITE = convertKelvinToXyz(FIXED_WHITE_BALANCE_KELVIN);
 /** Of an unknown surface in its peak channel, which varies less between paints than luminance. */
-const ASSUMED_PEAK_REFLECTANCE = 0.3;
-/** Auto white balance takes red paint for warm light. Per unit of a* at middle gray. */
-const AUTO_BIAS_MIRED = 1;
-const MIN_MIRED = 1e6 / 15000;
-const MAX_MIRED = 1e6 / 1000;
+const ASSUMED_PEAK_REFLECTANCE = 0.25;
 
 export function estimateLight(surface: AmbientSignal, card: AmbientSignal | null): LightMetrics {
   if (card) return estimateLightFromCard(card, surface.spread);
@@ -44,14 +38,6 @@ export function removeFixedWhiteBalance(xyz: Xyz): Xyz {
 /** `autoXyz` is the surface's white-balanced radiance. */
 export function estimateLuxWithoutCard(autoXyz: Xyz): number {
   return calculateIlluminanceLux(calculatePeakChannel(autoXyz), ASSUMED_PEAK_REFLECTANCE);
-}
-
-function estimateKelvinWithoutCard({ xyz, autoXyz }: AmbientSignal): number {
-  // The surface color cancels in daylight ÷ auto, which leaves the camera's estimate of the light.
-  const cameraMired = 1e6 / calculateCct(adaptXyz(FIXED_WHITE, autoXyz, xyz)).kelvin;
-  const { a } = convertXyzToLab(scaleVector(autoXyz, MIDDLE_GRAY / autoXyz[1]));
-  const mired = cameraMired - AUTO_BIAS_MIRED * a;
-  return Math.round(1e6 / clampValue(mired, MIN_MIRED, MAX_MIRED));
 }
 
 /** The illuminance on a matte surface whose `luminance` is in cd/m². */

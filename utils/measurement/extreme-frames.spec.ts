@@ -1,9 +1,16 @@
 import fc from 'fast-check';
-import { createCalibrations } from '@/test/create-scene';
+import {
+  createCalibrations,
+  createFrames,
+  overwritePixels,
+  removeAmbientLight,
+} from '@/test/create-scene';
+import { convertRgbToHex } from '@/utils/color/convert-hex';
 import { calibrateCard } from '@/utils/measurement/calibrate-card';
 import { checkLight } from '@/utils/measurement/check-light';
 import { measureFlash } from '@/utils/measurement/measure-flash';
 import { measureTorchOff } from '@/utils/measurement/measure-torch-off';
+import { torchCalibrationSchema } from '@/utils/measurement/torch-calibration-schema';
 
 const byteArbitrary = fc.constantFrom(0, 1, 118, 255);
 const frameArbitrary = fc.record({
@@ -48,4 +55,19 @@ it('returns only finite numbers for black, white and saturated frames at any exp
     }),
     { seed: 1, numRuns: 500 },
   );
+});
+
+it('returns only torch calibrations that can be stored', () => {
+  const darkFrames = removeAmbientLight(createFrames({ paper: 'full' }, 8));
+  const colors = fc.sample(fc.record({ r: fc.nat(255), g: fc.nat(255), b: fc.nat(255) }), {
+    seed: 1,
+    numRuns: 2000,
+    unbiased: true,
+  });
+
+  const calibrations = colors
+    .map((rgb) => overwritePixels(darkFrames.torch, () => convertRgbToHex(rgb)))
+    .flatMap((torch) => calibrateCard({ ...darkFrames, torch }).torchCalibration ?? []);
+
+  expect(torchCalibrationSchema.array().min(100).parse(calibrations)).toEqual(calibrations);
 });

@@ -1,30 +1,16 @@
-import type { Xyz } from '@/types/color.types';
-import type { AmbientSignal, TorchSignal } from '@/types/measurement.types';
-import { calculateCct } from '@/utils/color/calculate-cct';
-import { removeFixedWhiteBalance } from '@/utils/measurement/estimate-light';
+import type { AmbientSignal, SensorChromaticity, TorchSignal } from '@/types/measurement.types';
+import { calculateSensorChromaticity } from '@/utils/measurement/sensor-color';
 
-interface WhiteRange {
-  readonly minKelvin: number;
-  readonly maxKelvin: number;
-  readonly minDuv: number;
-  readonly maxDuv: number;
-}
+/** The ellipse that touches each bound. */
+type WhiteRange = Record<keyof SensorChromaticity, readonly [min: number, max: number]>;
 
 // Each range is wider toward green, where phone sensors place LED and fluorescent light.
-const ROOM_LIGHT_RANGE: WhiteRange = {
-  minKelvin: 1700,
-  maxKelvin: Infinity,
-  minDuv: -0.025,
-  maxDuv: 0.035,
-};
-const TORCH_RANGE: WhiteRange = { minKelvin: 3300, maxKelvin: 9500, minDuv: -0.025, maxDuv: 0.045 };
-/** Auto white balance renders paper near D65. Warm light adds yellow, and brighteners violet. */
-const AUTO_WHITE_RANGE: WhiteRange = {
-  minKelvin: 3800,
-  maxKelvin: 12000,
-  minDuv: -0.018,
-  maxDuv: 0.02,
-};
+/** From about 3200 K to 10,000 K. */
+const TORCH_RANGE: WhiteRange = { warmth: [-0.5, 0.75], tint: [-0.08, 0.32] };
+/** Auto white balance renders paper near gray. Brighteners add violet. */
+const AUTO_RANGE: WhiteRange = { warmth: [-0.38, 0.16], tint: [-0.13, 0.22] };
+/** Auto white balance may leave up to this share of a warm light's color in the picture. */
+const MAX_RETAINED_WARMTH = 0.45;
 
 /** From this gain the torch is the main light, and its color is certain enough to reject a card. */
 const DOMINANT_TORCH_GAIN = 1;
@@ -33,23 +19,24 @@ const DOMINANT_TORCH_GAIN = 1;
 export function isCardColored(ambient: AmbientSignal, torch: TorchSignal | null): boolean {
   if (torch && torch.gain >= DOMINANT_TORCH_GAIN && !isTorchWhite(torch)) return true;
   if (ambient.isUnderexposed) return false;
-  return (
-    !isInRange(removeFixedWhiteBalance(ambient.xyz), ROOM_LIGHT_RANGE) ||
-    !isInRange(ambient.autoXyz, AUTO_WHITE_RANGE)
-  );
+
+  const lightWarmth = Math.max(0, calculateSensorChromaticity(ambient.daylight.rgb).warmth);
+  const [minWarmth, maxWarmth] = AUTO_RANGE.warmth;
+  return !isInRange(calculateSensorChromaticity(ambient.auto.rgb), {
+    ...AUTO_RANGE,
+    warmth: [minWarmth, maxWarmth + MAX_RETAINED_WARMTH * lightWarmth],
+  });
 }
 
 /** True when `torch` has the color of a white LED on white paper. */
 export function isTorchWhite(torch: TorchSignal): boolean {
-  return isInRange(removeFixedWhiteBalance(torch.xyz), TORCH_RANGE);
+  return isInRange(calculateSensorChromaticity(torch.response.rgb), TORCH_RANGE);
 }
 
-function isInRange(xyz: Xyz, range: WhiteRange): boolean {
-  const { kelvin, duv } = calculateCct(xyz);
-  return (
-    kelvin >= range.minKelvin &&
-    kelvin <= range.maxKelvin &&
-    duv >= range.minDuv &&
-    duv <= range.maxDuv
-  );
+function isInRange(chromaticity: SensorChromaticity, range: WhiteRange): boolean {
+  const offsets = (['warmth', 'tint'] as const).map((axis) => {
+    const [min, max] = range[axis];
+    return (2 * chromaticity[axis] - min - max) / (max - min);
+  });
+  return Math.hypot(...offsets) <= 1;
 }

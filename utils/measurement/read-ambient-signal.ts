@@ -15,6 +15,7 @@ import {
 import { hasHuePattern } from '@/utils/measurement/has-hue-pattern';
 import { hasMotion } from '@/utils/measurement/has-motion';
 import { hasRepeatingEdges } from '@/utils/measurement/has-repeating-edges';
+import { readSensorResponse } from '@/utils/measurement/read-sensor-response';
 import { replaceOutliers } from '@/utils/measurement/replace-outliers';
 import { addVectors, scaleVector } from '@/utils/measurement/vector-math';
 
@@ -49,6 +50,8 @@ export function readAmbientSignal({ auto, daylight }: FrameSet): AmbientSignal {
   return {
     xyz: scaleVector(daylightXyz, luminance / daylightXyz[1]),
     autoXyz: scaleVector(autoXyz, luminance / autoXyz[1]),
+    auto: readSensorResponse(auto, autoCells),
+    daylight: readSensorResponse(daylight, daylightCells),
     peakRatio: isEven
       ? 1
       : calculatePercentile(cellLuminances, PEAK_PERCENTILE) / calculateMean(cellLuminances),

@@ -8,6 +8,7 @@ import { calculateMeanXyz } from '@/utils/measurement/grid-statistics';
 import { hasHuePattern } from '@/utils/measurement/has-hue-pattern';
 import { hasReflectanceEdge } from '@/utils/measurement/has-reflectance-edge';
 import { hasRepeatingEdges } from '@/utils/measurement/has-repeating-edges';
+import { readSensorResponse, subtractResponses } from '@/utils/measurement/read-sensor-response';
 import { findInliers, replaceOutliers } from '@/utils/measurement/replace-outliers';
 import { subtractVectors } from '@/utils/measurement/vector-math';
 
@@ -29,6 +30,10 @@ export function readTorchSignal({ torch, daylight }: FrameSet): TorchSignal | nu
   );
   const torchOnlyGrid = replaceOutliers(differenceGrid, inlierMask);
   const xyz = calculateMeanXyz(torchOnlyGrid);
+  const response = subtractResponses(
+    readSensorResponse(torch, replaceOutliers(torchGrid, inlierMask)),
+    readSensorResponse(daylight, replaceOutliers(ambientGrid, inlierMask)),
+  );
   const ambientLuminance = calculateMeanXyz(replaceOutliers(ambientGrid, ambientMask))[1];
   const gain = isFrameUnderexposed(torch) ? 0 : xyz[1] / ambientLuminance;
 
@@ -37,5 +42,5 @@ export function readTorchSignal({ torch, daylight }: FrameSet): TorchSignal | nu
     (hasReflectanceEdge(torchOnlyGrid, gain) ||
       hasRepeatingEdges(torchGrid) ||
       hasHuePattern(torchOnlyGrid, estimateMaxSensorNoise(torch) * (1 + 1 / gain)));
-  return { xyz, gain, isUneven };
+  return { xyz, response, gain, isUneven };
 }

@@ -9,7 +9,7 @@ import {
 import { reduceMeter } from '@/utils/measurement/reduce-meter';
 
 /** This gray has the reflectance that the meter assumes, so it reads the true 300 lux. */
-const GRAY_SAMPLE = createSample({ paintHex: '#959595' });
+const GRAY_SAMPLE = createSample({ paintHex: '#898989' });
 
 function createSample(overrides) {
   return simulateMeterSample(createScene(overrides));

@@ -1,6 +1,6 @@
 import { MIN_AMBIENT_LUX } from '@/constants/measurement';
 import type { FrameSet } from '@/types/camera.types';
-import type { Calibrations, LightCheck } from '@/types/measurement.types';
+import type { AmbientCalibration, Calibrations, LightCheck } from '@/types/measurement.types';
 import type { CaptureOutcome, Reading } from '@/types/scan.types';
 import { checkLight } from '@/utils/measurement/check-light';
 import { isCalibrationStale } from '@/utils/measurement/is-calibration-stale';
@@ -38,20 +38,22 @@ export function evaluateCapture(
     isCalibrated: measurement.isCalibrated,
     isLightUncertain,
   };
-  const outcome = method === 'flash' ? reviewReading(reading) : applyLightCheck(reading, light);
+  const outcome =
+    method === 'flash' ? reviewReading(reading, card) : applyLightCheck(reading, light, card);
   return isLightUncertain ? { status: 'light-uncertain', nextOutcome: outcome } : outcome;
 }
 
 function applyLightCheck(
   reading: Reading,
   { lightState, allowsAmbientEstimate, ...metrics }: LightCheck,
+  card: AmbientCalibration | null,
 ): CaptureOutcome {
   if (lightState !== 'good') {
     const nextOutcome = allowsAmbientEstimate
-      ? reviewReading({ ...reading, method: 'ambient' })
+      ? reviewReading({ ...reading, method: 'ambient' }, card)
       : null;
     return { status: 'light-refused', lightState, metrics, nextOutcome };
   }
-  const outcome = reviewReading(reading);
+  const outcome = reviewReading(reading, card);
   return reading.isCalibrated ? outcome : { status: 'uncalibrated', nextOutcome: outcome };
 }
