@@ -24,12 +24,15 @@ export function hasMotion(
 ): boolean {
   const logRatios = calculateLogRatios(firstCells, secondCells);
   const [low, high] = calculateInlierRange(logRatios);
-  const spread = Math.min(
-    ...[firstCells, secondCells].map((cells) => calculateSpread(cells.map(calculateLuminance))),
+  const spreads = [firstCells, secondCells].map((cells) =>
+    calculateSpread(cells.map(calculateLuminance)),
   );
+  // Clipping can flatten one frame's shading entirely.
+  const shadingRange = isOutOfGamut
+    ? Math.max(...spreads)
+    : RANGE_PER_SPREAD * Math.min(...spreads);
   return (
     (!isOutOfGamut && Math.abs(calculateMean(logRatios)) > MAX_MEAN_LOG_RATIO) ||
-    high - low >
-      Math.hypot(MAX_LOG_RATIO_RANGE, RANGE_PER_NOISE * cellNoise, RANGE_PER_SPREAD * spread)
+    high - low > Math.hypot(MAX_LOG_RATIO_RANGE, RANGE_PER_NOISE * cellNoise, shadingRange)
   );
 }
