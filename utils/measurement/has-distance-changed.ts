@@ -7,7 +7,7 @@ import { calculateLogChroma, convertSensorToLog } from '@/utils/measurement/sens
 const MAX_LOG_RATIO = 2 * Math.log(1.35);
 /** The exposure error that subtraction leaves at a torch gain of 1. It grows as the gain falls. */
 const SUBTRACTION_ERROR = 0.2;
-/** A deep red reflects half as much of the torch as of a bulb. This is that effect per unit of chroma. */
+/** Per unit of chroma. A deep red can read half as light under the torch as under a bulb. */
 const SPECTRAL_ERROR = 0.6;
 
 /** True when the surface was plainly nearer to the torch than the card, or farther from it. */
