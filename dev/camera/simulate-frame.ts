@@ -64,7 +64,7 @@ const NOISE_SEEDS = { auto: 1, daylight: 2, torch: 3 };
  * | dim      | 210 cm             | 520 cm         |
  *
  * So 20, 70 and 160 cm show the three outcomes in every light but dim. Without a calibration,
- * `move-closer` starts at the latest at 34 cm for navy, 105 cm for sage and 155 cm for white.
+ * `move-closer` starts at the latest at 35 cm for navy, 105 cm for sage and 155 cm for white.
  */
 export function simulateFrame(
   scene: SimulatedScene,

@@ -10,12 +10,21 @@ import { convertLinearRgbToSensor, convertSensorToLog } from '@/utils/measuremen
 import { addVectors, mapVector, subtractVectors } from '@/utils/measurement/vector-math';
 
 const INVERSION_ITERATION_COUNT = 3;
+/** The live meter renders the same paint several times a second. */
+const reflectanceCache = new Map<string, SensorRgb>();
 
 /**
  * The reflectance that the sensor sees in paint of color `lab` under `lightRgb`. It inverts the
  * app's own spectral model by iteration, so these scenes cannot test that model's accuracy.
  */
 export function simulatePaint(lab: Lab, lightRgb: SensorRgb): SensorRgb {
+  const key = JSON.stringify([lab, lightRgb]);
+  const reflectance = reflectanceCache.get(key) ?? invertSpectralFit(lab, lightRgb);
+  reflectanceCache.set(key, reflectance);
+  return reflectance;
+}
+
+function invertSpectralFit(lab: Lab, lightRgb: SensorRgb): SensorRgb {
   const sensitivities = applyLight(SENSOR_SENSITIVITIES, estimateLightSpectrum(lightRgb));
   const expectedLogRgb = convertLabToLogRgb(lab);
   let logRgb = expectedLogRgb;
