@@ -5,7 +5,7 @@ import type { SensorRgb } from '@/types/measurement.types';
 import { convertHexToLab } from '@/utils/color/convert-hex';
 import { clampValue } from '@/utils/math/clamp-value';
 import { createRandom } from '@/utils/math/create-random';
-import { addVectors, mapVector, scaleVector } from '@/utils/measurement/vector-math';
+import { addVectors, multiplyVectors, scaleVector } from '@/utils/measurement/vector-math';
 
 const SHADOW_TRANSMITTANCE = 0.4;
 const TORCH_REFERENCE_DISTANCE_CM = 20;
@@ -66,5 +66,5 @@ function renderReflectances(scene: SimulatedScene, side: number, light: Light): 
 
 function reflectLight(reflectance: SensorRgb, light: Light, illuminanceFactor: number): SensorRgb {
   const luminance = (light.lux * illuminanceFactor) / Math.PI;
-  return mapVector(reflectance, (value, channel) => value * light.white[channel] * luminance);
+  return scaleVector(multiplyVectors(reflectance, light.white), luminance);
 }

@@ -3,12 +3,16 @@ import { AUTO_CHROMA_GAIN, FIXED_WHITE_BALANCE_KELVIN } from '@/constants/measur
 import type { AmbientSignal, LogRgb } from '@/types/measurement.types';
 import { calculateCovariance } from '@/utils/math/calculate-covariance';
 import { clampValue } from '@/utils/math/clamp-value';
-import { convertSensorToLog, listLogErrors, removeLevel } from '@/utils/measurement/sensor-color';
+import {
+  UNIT_TINT,
+  UNIT_WARMTH,
+  convertSensorToLog,
+  listLogErrors,
+  removeLevel,
+} from '@/utils/measurement/sensor-color';
 import { scaleVector, subtractVectors } from '@/utils/measurement/vector-math';
 
 const UNIT_LEVEL: LogRgb = [1, 1, 1];
-const UNIT_WARMTH: LogRgb = [1 / 2, 0, -1 / 2];
-const UNIT_TINT: LogRgb = [-1 / 3, 2 / 3, -1 / 3];
 
 /** The prior: about 4000 K, with daylight and a warm bulb one standard deviation away. */
 const TYPICAL_WARMTH = 0.4;

@@ -7,7 +7,7 @@ import { convertXyzToLab } from '@/utils/color/convert-lab';
 import { integrateSpectrum } from '@/utils/color/spectrum-math';
 import { calculateCovariance } from '@/utils/math/calculate-covariance';
 import { calculateLogChroma, createColorErrors } from '@/utils/measurement/sensor-color';
-import { averageVectors, mapVector } from '@/utils/measurement/vector-math';
+import { averageVectors, multiplyVectors } from '@/utils/measurement/vector-math';
 
 const ITERATION_COUNT = 4;
 /** The whitest wall paints have an LRV of about 94. */
@@ -34,7 +34,7 @@ const PRIOR_COVARIANCE = new Matrix(
 /** The color under D65 of the surface that gave `samples`. */
 export function fitLab(samples: readonly ReflectanceSample[]): Lab {
   const relativeXyz = integrateSpectrum(fitReflectance(samples), D65_OBSERVER);
-  return convertXyzToLab(mapVector(relativeXyz, (value, index) => value * D65_WHITE[index]));
+  return convertXyzToLab(multiplyVectors(relativeXyz, D65_WHITE));
 }
 
 /**

@@ -11,6 +11,10 @@ import { transformVector } from '@/utils/color/transform-vector';
 import { calculateMean } from '@/utils/measurement/grid-statistics';
 import { divideVectors, mapVector, scaleVector } from '@/utils/measurement/vector-math';
 
+/** Each adds 1 to one field of `SensorChromaticity`, and changes neither the other nor the level. */
+export const UNIT_WARMTH: LogRgb = [1 / 2, 0, -1 / 2];
+export const UNIT_TINT: LogRgb = [-1 / 3, 2 / 3, -1 / 3];
+
 /** The color filters overlap, so no surface gives a channel a smaller share of the strongest one. */
 const MIN_CHANNEL_SHARE = 0.03;
 
@@ -48,8 +52,5 @@ export function listLogErrors({ rgb, errors }: SensorResponse): LogRgb[] {
 
 /** Two errors of length `size`, in warmth and in tint, that leave the level unchanged. */
 export function createColorErrors(size: number): LogRgb[] {
-  return [
-    scaleVector([1, 0, -1], size / Math.sqrt(2)),
-    scaleVector([-1, 2, -1], size / Math.sqrt(6)),
-  ];
+  return [UNIT_WARMTH, UNIT_TINT].map((axis) => scaleVector(axis, size / Math.hypot(...axis)));
 }

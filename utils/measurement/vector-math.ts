@@ -19,6 +19,10 @@ export function subtractVectors(first: Vector3, second: Vector3): Vector3 {
   return [first[0] - second[0], first[1] - second[1], first[2] - second[2]];
 }
 
+export function multiplyVectors(first: Vector3, second: Vector3): Vector3 {
+  return [first[0] * second[0], first[1] * second[1], first[2] * second[2]];
+}
+
 export function divideVectors(first: Vector3, second: Vector3): Vector3 {
   return [first[0] / second[0], first[1] / second[1], first[2] / second[2]];
 }

@@ -1,7 +1,7 @@
 import { CARD_REFLECTANCE } from '@/constants/measurement';
 import type { FrameSet } from '@/types/camera.types';
 import type { AmbientCalibration, AmbientSignal } from '@/types/measurement.types';
-import { estimateLight } from '@/utils/measurement/estimate-light';
+import { estimateKelvinWithoutCard } from '@/utils/measurement/estimate-kelvin-without-card';
 import { readAmbientSignal } from '@/utils/measurement/read-ambient-signal';
 
 /** Daylight and a 2700 K bulb are about 200 mired apart. A colored wall shifts the estimate less. */
@@ -24,5 +24,5 @@ export function isLightChangeLikely(
 }
 
 function estimateMired(signal: AmbientSignal): number {
-  return 1e6 / estimateLight(signal, null).cctKelvin;
+  return 1e6 / estimateKelvinWithoutCard(signal);
 }
